@@ -1,0 +1,52 @@
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@gorhom',
+  'lucide-react-native',
+  'fast-check',
+  'pure-rand',
+];
+
+function createProject({ displayName, platform, testMatch }) {
+  const babelTransform = require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'];
+  return {
+    displayName,
+    testMatch,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-reanimated/jest/resolver',
+    transform: { '\\.mjs$': babelTransform },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    moduleNameMapper: {
+      '^@tests/(.*)$': '<rootDir>/tests/$1',
+      '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+    },
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setupTests.ts'],
+  };
+}
+
+const PLATFORM_TESTS = [
+  '<rootDir>/tests/**/*.test.ts?(x)',
+  '<rootDir>/src/infrastructure/{audio,speech}/**/*.test.ts',
+  '<rootDir>/src/features/live-session/services/**/*.test.ts',
+];
+
+module.exports = {
+  // The first render on a cold transform cache compiles every route.
+  testTimeout: 180_000,
+  projects: [
+    createProject({
+      displayName: 'ios',
+      platform: 'ios',
+      testMatch: ['<rootDir>/{src,dev,scripts}/**/*.test.ts?(x)', ...PLATFORM_TESTS],
+    }),
+    // Only the tests that depend on the platform run a second time.
+    createProject({ displayName: 'android', platform: 'android', testMatch: PLATFORM_TESTS }),
+  ],
+};

@@ -1,0 +1,1 @@
+export type { PlannedCallout, PlannedRound, SessionPlan } from './domain/sessionPlan';
