@@ -1,0 +1,3 @@
+export { AnimatedFigure } from './AnimatedFigure';
+export { Figure } from './Figure';
+export { hasPoses } from './motions';
