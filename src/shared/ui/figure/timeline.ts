@@ -1,7 +1,7 @@
 import type { Frame, Hints } from './geometry/framePaths';
 import { interpolateNumber } from './geometry/point';
 import { interpolatePose } from './geometry/pose';
-import { getMotion } from './motions';
+import { getClinchMotion, getMotion } from './motions';
 import { easeTo, type Easing, type Keyframe } from './motions/motion';
 import { GUARD, RETURN_TO_GUARD } from './motions/stance';
 
@@ -66,7 +66,9 @@ export function buildTimeline(techniqueIds: readonly string[]): Timeline {
   }
 
   techniqueIds.forEach((techniqueId, stepIndex) => {
-    const { windUp, peak, recovery, hints = {} } = getMotion(techniqueId);
+    const isInClinch = lastSegment.to.opponent !== undefined;
+    const motion = isInClinch ? getClinchMotion(techniqueId) : getMotion(techniqueId);
+    const { windUp, peak, recovery, hints = {} } = motion;
     windUp.forEach((keyframe) => appendSegment(keyframe, stepIndex, hints, 0));
     appendSegment(peak, stepIndex, hints, 1);
     appendSegment({ ...peak, durationMs: PEAK_HOLD_MS }, stepIndex, hints, 1);

@@ -25,7 +25,12 @@ export type BodyPaths = {
 };
 
 /** A quadratic B-spline of `outline`, scaled by `scale`, rotated by `angleDeg`, moved to `origin`. */
-function traceOutline(outline: Outline, origin: Point, angleDeg: number, scale: Point): string {
+export function traceOutline(
+  outline: Outline,
+  origin: Point,
+  angleDeg: number,
+  scale: Point,
+): string {
   'worklet';
   const cos = Math.cos(toRadians(angleDeg));
   const sin = Math.sin(toRadians(angleDeg));
