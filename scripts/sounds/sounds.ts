@@ -66,9 +66,9 @@ const CLAPPER: PercussionModel = {
     { frequencyHz: 3701, amplitude: 0.4, decaySec: 0.05 },
     { frequencyHz: 5233, amplitude: 0.25, decaySec: 0.03 },
   ],
-  transient: { centerHz: 2100, bandwidthHz: 2600, amplitude: 1.3, decaySec: 0.13 },
+  transient: { centerHz: 1900, bandwidthHz: 1600, amplitude: 0.9, decaySec: 0.06 },
   attackSec: 0.0003,
-  saturationAmplitude: 1,
+  saturationAmplitude: 1.5,
 };
 
 const SINGLE_STRIKE = [{ startSec: 0, gain: 1 }];
