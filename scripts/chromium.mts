@@ -5,15 +5,15 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns `CHROMIUM_PATH` when it is set, and otherwise the first Chromium found on `PATH`. */
 export function findChromiumExecutable(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  if (CHROMIUM_PATH) {
-    if (!existsSync(CHROMIUM_PATH)) {
-      throw new Error(`CHROMIUM_PATH must name an existing file, received ${CHROMIUM_PATH}`);
+  const configuredPath = process.env.CHROMIUM_PATH;
+  if (configuredPath) {
+    if (!existsSync(configuredPath)) {
+      throw new Error(`CHROMIUM_PATH must name an existing file, received ${configuredPath}`);
     }
-    return CHROMIUM_PATH;
+    return configuredPath;
   }
 
-  const directories = PATH.split(path.delimiter);
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   ).find((candidatePath) => existsSync(candidatePath));
