@@ -13,7 +13,8 @@ export function findChromiumExecutable(): string {
     return configuredPath;
   }
 
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const searchPath: string = process.env.PATH ?? '';
+  const directories = searchPath.split(path.delimiter);
   const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   ).find((candidatePath) => existsSync(candidatePath));

@@ -67,7 +67,10 @@ async function writeSheets(sheets: Sheet[]): Promise<void> {
   const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
   const browser = await chromium.launch({ executablePath });
   try {
-    const page = await browser.newPage({ viewport: { width: SHEET_WIDTH, height: 200 } });
+    const page = await browser.newPage({
+      viewport: { width: SHEET_WIDTH, height: 200 },
+      deviceScaleFactor: 2,
+    });
     for (const { fileName, paletteName, html } of sheets) {
       await page.setContent(`<body style="margin: 0; font: 13px sans-serif;
         color: ${FIGURE_COLORS[paletteName].rearLimb};
