@@ -4,6 +4,7 @@ export type FigureColors = {
   ghost: string;
   arc: string;
   torso: string;
+  hair: string;
   leadLimb: string;
   leadGear: string;
   leadTrim: string;
@@ -15,10 +16,11 @@ export type FigureColors = {
 export const FIGURE_COLORS = {
   light: {
     shadow: '#1111141A',
-    opponent: '#0F4C8130',
+    opponent: '#0F4C8138',
     ghost: '#6B7079',
     arc: '#D71113',
-    torso: '#41454E',
+    torso: '#464A54',
+    hair: '#1B1C20',
     leadLimb: '#8B909A',
     leadGear: '#A21D22',
     leadTrim: '#D9A133',
@@ -28,11 +30,12 @@ export const FIGURE_COLORS = {
   },
   dark: {
     shadow: '#00000059',
-    opponent: '#9CC4EE38',
+    opponent: '#9CC4EE47',
     ghost: '#B0B4BA',
     arc: '#FF6B6B',
     torso: '#BCC0C8',
-    leadLimb: '#7D828C',
+    hair: '#5C616B',
+    leadLimb: '#858A94',
     leadGear: '#B01F25',
     leadTrim: '#C9952F',
     rearLimb: '#F7F8FA',
@@ -44,7 +47,8 @@ export const FIGURE_COLORS = {
     opponent: '#FFFFFF2E',
     ghost: '#FFFFFF',
     arc: '#FFC247',
-    torso: '#F1D5D6',
+    torso: '#EFCFD0',
+    hair: '#3A1012',
     leadLimb: '#D8979A',
     leadGear: '#CF9420',
     leadTrim: '#6B1216',

@@ -6,7 +6,7 @@ import { easeTo, type Easing, type Keyframe } from './motions/motion';
 import { GUARD, RETURN_TO_GUARD } from './motions/stance';
 
 const PEAK_HOLD_MS = 260;
-const LOOP_REST_MS = 800;
+const LOOP_REST_MS = 600;
 
 /** The transition between two keyframes. */
 type Segment = {

@@ -29,7 +29,8 @@ export type LayerName =
   | 'leadGear'
   | 'leadTrim'
   | 'torso'
-  | 'rearLegAndHair'
+  | 'hair'
+  | 'rearLeg'
   | 'rearShorts'
   | 'rearShortsTrim'
   | 'rearArm'
@@ -42,7 +43,7 @@ export type FramePaths = Record<LayerName, LayerPath>;
 
 /** Path data that draws nothing. */
 const EMPTY_PATH = 'M0 0';
-const SHADOW_RADIUS = 50;
+const SHADOW_RADIUS = 54;
 
 function traceShadow(centerX: number): string {
   'worklet';
@@ -70,7 +71,8 @@ export function traceFrame(frame: Frame): FramePaths {
     leadGear: createLayerPath(leadArm.gear + leadLeg.gear),
     leadTrim: createLayerPath(leadArm.trim + leadLeg.trim),
     torso: createLayerPath(body.torso),
-    rearLegAndHair: createLayerPath(rearLeg.skin + body.hair),
+    hair: createLayerPath(body.hair),
+    rearLeg: createLayerPath(rearLeg.skin),
     rearShorts: createLayerPath(rearLeg.gear + body.shortsSeat),
     rearShortsTrim: createLayerPath(rearLeg.trim + body.waistband),
     rearArm: createLayerPath(rearArm.skin),

@@ -13,6 +13,8 @@ export const BONE_LENGTHS = {
 
 /** The distance of each shoulder from the spine at a `twist` of 1. */
 const SHOULDER_OFFSET = 8;
+/** A shoulder that turns away moves no further back, so that it stays within the torso. */
+const MIN_SHOULDER_OFFSET = -4;
 /** The distance of the shoulder joints below the base of the neck. */
 const SHOULDER_DROP = 5;
 
@@ -57,14 +59,15 @@ export function solveSkeleton(pose: Pose): Skeleton {
   const spineDeg = pose.leanDeg - 90;
   const neck = movePoint(pose.hip, spineDeg, BONE_LENGTHS.torso);
   const chest = movePoint(neck, spineDeg, -SHOULDER_DROP);
-  const shoulderOffset = pose.twist * SHOULDER_OFFSET;
+  const leadOffset = Math.max(-pose.twist * SHOULDER_OFFSET, MIN_SHOULDER_OFFSET);
+  const rearOffset = Math.max(pose.twist * SHOULDER_OFFSET, MIN_SHOULDER_OFFSET);
   const neckDeg = (pose.leanDeg + (pose.headDeg + 14) * pose.facing) / 2 - 90;
   return {
     hip: pose.hip,
     neck,
     head: movePoint(neck, neckDeg, BONE_LENGTHS.neck),
-    leadArm: solveArm(movePoint(chest, pose.leanDeg, -shoulderOffset), pose.leadArm),
-    rearArm: solveArm(movePoint(chest, pose.leanDeg, shoulderOffset), pose.rearArm),
+    leadArm: solveArm(movePoint(chest, pose.leanDeg, leadOffset), pose.leadArm),
+    rearArm: solveArm(movePoint(chest, pose.leanDeg, rearOffset), pose.rearArm),
     leadLeg: solveLeg(pose.hip, pose.leadLeg, pose.facing),
     rearLeg: solveLeg(pose.hip, pose.rearLeg, pose.facing),
   };

@@ -38,8 +38,8 @@ const CLINCH: Pose = {
   hip: [80, 103],
   leanDeg: 4,
   twist: 0.2,
-  leadArm: [2, -42],
-  rearArm: [24, -40],
+  leadArm: [8, -30],
+  rearArm: [52, -22],
   leadLeg: plantFoot(110, 32),
   rearLeg: plantFoot(68, 44),
 };
@@ -54,27 +54,27 @@ const OPPONENT_UPRIGHT: Pose = {
 };
 const OPPONENT_HELD: Pose = {
   ...OPPONENT_UPRIGHT,
-  hip: [52, 107],
+  hip: [48, 107],
   leanDeg: 18,
   headDeg: 30,
-  leadArm: [66, 16],
-  rearArm: [82, 24],
+  leadArm: [58, -50],
+  rearArm: [70, -50],
 };
 const OPPONENT_BENT: Pose = {
   ...OPPONENT_HELD,
   hip: [42, 108],
   leanDeg: 38,
   headDeg: 52,
-  leadArm: [84, 40],
-  rearArm: [100, 56],
+  leadArm: [70, -10],
+  rearArm: [76, -6],
 };
 const OPPONENT_TURNED: Pose = {
   ...OPPONENT_BENT,
-  hip: [58, 112],
-  leanDeg: 52,
-  headDeg: 60,
-  leadLeg: plantFoot(88),
-  rearLeg: liftFoot([16, 158], 96),
+  hip: [48, 110],
+  leanDeg: 46,
+  headDeg: 40,
+  leadLeg: plantFoot(80),
+  rearLeg: liftFoot([14, 166], 96),
 };
 
 const KNEE_LOAD: Pose = { ...CLINCH, hip: [72, 105], leanDeg: 15, rearLeg: plantFoot(50, 66) };
@@ -85,7 +85,7 @@ const STRAIGHT_KNEE: Pose = {
   leanDeg: -10,
   headDeg: 16,
   leadArm: [18, -14],
-  rearArm: [36, -18],
+  rearArm: [52, -14],
   leadLeg: plantFoot(110, 52),
   rearLeg: liftFoot([110, 126], 98),
 };
@@ -100,14 +100,14 @@ const CURVED_KNEE: Pose = {
 
 const TURN: Pose = {
   ...CLINCH,
-  hip: [62, 112],
+  hip: [66, 110],
   leanDeg: -10,
   headDeg: 18,
   twist: -0.8,
-  leadArm: [-8, 14],
-  rearArm: [58, -8],
+  leadArm: [-14, 0],
+  rearArm: [46, 2],
   leadLeg: plantFoot(104),
-  rearLeg: plantFoot(34, 30),
+  rearLeg: plantFoot(40, 30),
 };
 
 const RETURN_TO_CLINCH = addOpponent(easeTo(CLINCH, 360), OPPONENT_HELD);

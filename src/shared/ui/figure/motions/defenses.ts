@@ -18,12 +18,12 @@ const PARRY: Pose = {
   leanDeg: 0,
   twist: 0.5,
   leadArm: [40, -84],
-  rearArm: [32, -34],
+  rearArm: [26, -40],
 };
 
 const SLIP: Pose = {
   ...GUARD,
-  hip: [80, 120],
+  hip: [80, 116],
   leanDeg: 32,
   headDeg: 10,
   twist: 0.4,
@@ -43,10 +43,10 @@ const HIGH_BLOCK: Pose = {
 
 const LEAN_BACK: Pose = {
   ...GUARD,
-  hip: [80, 112],
-  leanDeg: -38,
+  hip: [80, 108],
+  leanDeg: -34,
   headDeg: -4,
-  leadArm: [56, 34],
+  leadArm: [34, -40],
   rearArm: [52, -74],
   leadLeg: plantFoot(LEAD_TOE_X, 30),
   rearLeg: plantFoot(52),
@@ -56,7 +56,7 @@ const CATCH_OPEN: Pose = {
   ...GUARD,
   hip: [76, 108],
   leanDeg: 0,
-  leadArm: [8, -10],
+  rearArm: [16, -8],
   rearLeg: plantFoot(56, 30),
 };
 const CATCH: Pose = {
@@ -64,8 +64,8 @@ const CATCH: Pose = {
   hip: [74, 111],
   leanDeg: 4,
   twist: -1.2,
-  leadArm: [76, -4],
-  rearArm: [40, -84],
+  leadArm: [18, -76],
+  rearArm: [84, -8],
 };
 
 export const DEFENSE_MOTIONS: MotionTable = {
@@ -73,14 +73,14 @@ export const DEFENSE_MOTIONS: MotionTable = {
     windUp: [],
     peak: snapTo(CHECK, 320),
     recovery: [RETURN_TO_GUARD],
-    hints: { attack: traceOpponentLeg([184, 104], { ankle: [106, 116], footDeg: 12 }) },
+    hints: { attack: traceOpponentLeg([182, 108], { ankle: [104, 116], footDeg: 8 }) },
   },
   parry: {
     windUp: [easeTo({ ...PARRY, twist: 0, rearArm: [26, -74] }, 200)],
     peak: snapTo(PARRY, 190),
     recovery: [RETURN_TO_GUARD],
     hints: {
-      attack: traceOpponentArm([188, 58], [166, 162]),
+      attack: traceOpponentArm([190, 60], [170, 168]),
       arc: traceArc([112, 26], [132, 22], [148, 32], [152, 46]),
     },
   },
@@ -89,7 +89,7 @@ export const DEFENSE_MOTIONS: MotionTable = {
     peak: snapTo(SLIP, 320),
     recovery: [RETURN_TO_GUARD],
     hints: {
-      attack: traceOpponentArm([176, 40], [184, 186]),
+      attack: traceOpponentArm([176, 36], [184, 186]),
       arc: traceArc([78, 28], [68, 42], [72, 56], [84, 62]),
     },
   },
@@ -112,6 +112,6 @@ export const DEFENSE_MOTIONS: MotionTable = {
     windUp: [easeTo(CATCH_OPEN, 260)],
     peak: snapTo(CATCH, 240),
     recovery: [easeTo(GUARD, 380)],
-    hints: { attack: traceOpponentLeg([176, 98], { ankle: [98, 80], footDeg: -8 }) },
+    hints: { attack: traceOpponentLeg([142, 98], { ankle: [63, 81], footDeg: -14 }) },
   },
 };

@@ -16,26 +16,26 @@ import {
 
 const LEAD_ELBOW: Pose = {
   ...LEAD_SIDE_DRIVE,
-  hip: [89, 110],
+  hip: [85, 111],
   leanDeg: 8,
   twist: -1.6,
-  leadArm: [-14, -178],
-  rearArm: [84, -62],
+  leadArm: [-28, -180],
+  rearArm: [84, -44],
 };
 const REAR_ELBOW: Pose = {
   ...REAR_SIDE_DRIVE,
   leanDeg: 10,
   twist: 1.5,
-  leadArm: [74, -40],
-  rearArm: [-16, -200],
+  leadArm: [84, -24],
+  rearArm: [-26, -194],
 };
 const UPWARD_ELBOW: Pose = {
   ...LEAD_SIDE_DRIVE,
-  hip: [90, 107],
+  hip: [84, 110],
   leanDeg: -2,
   twist: -1.6,
-  leadArm: [-46, -170],
-  rearArm: [70, -56],
+  leadArm: [-52, -158],
+  rearArm: [88, -40],
 };
 
 const RAISED_ELBOW: Pose = {
@@ -47,12 +47,12 @@ const RAISED_ELBOW: Pose = {
 };
 const SLASHING_ELBOW: Pose = {
   ...REAR_SIDE_DRIVE,
-  hip: [90, 116],
+  hip: [90, 113],
   leanDeg: 27,
   headDeg: 24,
   twist: 1.4,
-  leadArm: [96, -20],
-  rearArm: [16, -150],
+  leadArm: [112, -4],
+  rearArm: [12, -158],
 };
 
 const SPIN_STEP: Pose = {
@@ -75,20 +75,20 @@ const SPIN_HALFWAY: Pose = {
   leadArm: [112, -104],
   rearArm: [70, -130],
   leadLeg: plantFoot(100, 40, -0.8),
-  rearLeg: liftFoot([84, 170], 70),
+  rearLeg: liftFoot([104, 170], 70),
 };
 
 const SPINNING_ELBOW: Pose = {
   ...SPIN_HALFWAY,
-  hip: [100, 110],
+  hip: [116, 108],
   leanDeg: 2,
   headDeg: 4,
   twist: 1.2,
   facing: -1,
   leadArm: [124, -112],
-  rearArm: [-16, -196],
-  leadLeg: plantFoot(116, 40, -1),
-  rearLeg: plantFoot(REAR_TOE_X, 20, -1),
+  rearArm: [-24, -196],
+  leadLeg: plantFoot(82, 24, -1),
+  rearLeg: plantFoot(130, 38, -1),
 };
 
 export const ELBOW_MOTIONS: MotionTable = {
@@ -96,19 +96,19 @@ export const ELBOW_MOTIONS: MotionTable = {
     windUp: [easeTo({ ...LEAD_SIDE_LOAD, leadArm: [50, -92] }, 220)],
     peak: snapTo(LEAD_ELBOW, 210),
     recovery: [RETURN_TO_GUARD],
-    hints: { arc: traceArc([128, 76], [176, 76], [184, 46], [152, 42]) },
+    hints: { arc: traceArc([118, 30], [176, 24], [184, 70], [144, 71]) },
   },
   rear_horizontal_elbow: {
     windUp: [easeTo({ ...REAR_SIDE_LOAD, rearArm: [62, -92] }, 220)],
     peak: snapTo(REAR_ELBOW, 230),
     recovery: [RETURN_TO_GUARD],
-    hints: { arc: traceArc([142, 76], [184, 76], [190, 46], [158, 42]) },
+    hints: { arc: traceArc([124, 30], [184, 24], [192, 72], [152, 73]) },
   },
   lead_upward_elbow: {
     windUp: [easeTo({ ...LEAD_SIDE_LOAD, hip: [85, 115], leadArm: [66, -74] }, 230)],
     peak: snapTo(UPWARD_ELBOW, 220),
     recovery: [RETURN_TO_GUARD],
-    hints: { arc: traceArc([124, 94], [144, 80], [148, 54], [139, 32]) },
+    hints: { arc: traceArc([120, 94], [140, 80], [144, 54], [135, 32]) },
   },
   rear_diagonal_elbow: {
     windUp: [easeTo(RAISED_ELBOW, 320)],
@@ -120,6 +120,6 @@ export const ELBOW_MOTIONS: MotionTable = {
     windUp: [accelerateTo(SPIN_STEP, 300), passThrough(SPIN_HALFWAY, 170)],
     peak: snapTo(SPINNING_ELBOW, 210),
     recovery: [accelerateTo(SPIN_HALFWAY, 220), passThrough(SPIN_STEP, 150), snapTo(GUARD, 240)],
-    hints: { arc: traceArc([72, 82], [4, 112], [176, 112], [152, 72]) },
+    hints: { arc: traceArc([90, 122], [20, 156], [216, 156], [160, 120]) },
   },
 };

@@ -8,7 +8,7 @@ const JAB_FEINT: Pose = {
   hip: [86, 112],
   leanDeg: 11,
   twist: -1.1,
-  leadArm: [40, -40],
+  leadArm: [52, -34],
   leadLeg: plantFoot(128),
 };
 
@@ -22,13 +22,13 @@ const TEEP_FEINT: Pose = {
 
 const KICK_FEINT: Pose = {
   ...STEP_IN,
-  hip: [88, 102],
+  hip: [90, 105],
   leanDeg: -10,
   twist: 0.5,
   leadArm: [16, -88],
-  rearArm: [100, 70],
-  leadLeg: plantFoot(106, 42),
-  rearLeg: liftFoot([62, 156], 92),
+  rearArm: [118, 112],
+  leadLeg: plantFoot(120, 28),
+  rearLeg: plantFoot(REAR_TOE_X, 84),
 };
 
 export const FEINT_MOTIONS: MotionTable = {

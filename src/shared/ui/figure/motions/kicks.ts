@@ -47,7 +47,7 @@ const REAR_TEEP: Pose = {
   hip: [98, 100],
   leanDeg: -27,
   leadArm: [6, -96],
-  rearArm: [100, 84],
+  rearArm: [122, 116],
   rearLeg: liftFoot([178, 95], -60),
 };
 
@@ -90,7 +90,7 @@ const HEAD_KICK: Pose = {
   hip: [94, 95],
   leanDeg: -50,
   headDeg: -16,
-  leadArm: [-22, -128],
+  leadArm: [-16, -106],
   rearArm: [104, 112],
   leadLeg: plantFoot(86, 54, -1),
   rearLeg: liftFoot([154, 42], -36),

@@ -30,7 +30,7 @@ const STRAIGHT_KNEE: Pose = {
   leadArm: [0, -98],
   rearArm: [114, 126],
   leadLeg: plantFoot(110, 56),
-  rearLeg: liftFoot([121, 115], 98),
+  rearLeg: liftFoot([128, 118], 98),
 };
 
 const KNEE_ARC = traceArc([132, 140], [150, 130], [160, 112], [162, 90]);

@@ -1,6 +1,6 @@
 import { traceArc } from '../geometry/hintPaths';
 import type { Pose } from '../geometry/pose';
-import { easeTo, snapTo, type MotionTable } from './motion';
+import { accelerateTo, easeTo, snapTo, type MotionTable } from './motion';
 import {
   GUARD,
   LEAD_SIDE_DRIVE,
@@ -8,17 +8,18 @@ import {
   plantFoot,
   REAR_SIDE_DRIVE,
   REAR_SIDE_LOAD,
+  REAR_TOE_X,
   RETURN_TO_GUARD,
 } from './stance';
 
 const JAB: Pose = {
   ...GUARD,
-  hip: [89, 110],
+  hip: [87, 110],
   leanDeg: 10,
   headDeg: 12,
   twist: -1.2,
   leadArm: [-9, -12],
-  rearArm: [50, -74],
+  rearArm: [66, -70],
   leadLeg: plantFoot(130),
 };
 
@@ -35,11 +36,11 @@ const LEAD_BODY_HOOK: Pose = {
 
 const OVERHAND: Pose = {
   ...REAR_SIDE_DRIVE,
-  hip: [88, 119],
+  hip: [88, 115],
   leanDeg: 32,
   headDeg: 24,
-  leadArm: [92, -30],
-  rearArm: [-36, 22],
+  leadArm: [100, -14],
+  rearArm: [-28, 30],
   leadLeg: plantFoot(128),
 };
 
@@ -56,37 +57,49 @@ export const PUNCH_MOTIONS: MotionTable = {
   },
   lead_hook: {
     windUp: [easeTo({ ...LEAD_SIDE_LOAD, leadArm: [44, -40] }, 220)],
-    peak: snapTo({ ...LEAD_SIDE_DRIVE, leadArm: [-4, -72] }, 230),
+    peak: snapTo({ ...LEAD_SIDE_DRIVE, leadArm: [-38, 24] }, 230),
     recovery: [RETURN_TO_GUARD],
-    hints: { arc: traceArc([136, 68], [184, 66], [186, 36], [152, 34]) },
+    hints: { arc: traceArc([122, 30], [186, 24], [196, 82], [140, 82]) },
   },
   rear_hook: {
     windUp: [easeTo({ ...REAR_SIDE_LOAD, rearArm: [70, -40] }, 220)],
-    peak: snapTo({ ...REAR_SIDE_DRIVE, leanDeg: 10, rearArm: [-4, -68] }, 240),
+    peak: snapTo({ ...REAR_SIDE_DRIVE, leanDeg: 10, rearArm: [-34, 26], leadArm: [76, -42] }, 240),
     recovery: [RETURN_TO_GUARD],
-    hints: { arc: traceArc([146, 72], [192, 70], [196, 40], [168, 38]) },
+    hints: { arc: traceArc([132, 30], [200, 24], [210, 86], [154, 86]) },
   },
   lead_uppercut: {
     windUp: [easeTo({ ...LEAD_SIDE_LOAD, hip: [85, 117], leadArm: [84, -6] }, 240)],
-    peak: snapTo({ ...LEAD_SIDE_DRIVE, hip: [86, 107], leanDeg: 2, leadArm: [28, -58] }, 230),
+    peak: snapTo(
+      {
+        ...LEAD_SIDE_DRIVE,
+        hip: [88, 110],
+        leanDeg: 7,
+        leadArm: [8, -70],
+        rearLeg: plantFoot(REAR_TOE_X, 36),
+      },
+      230,
+    ),
     recovery: [RETURN_TO_GUARD],
-    hints: { arc: traceArc([122, 108], [150, 102], [160, 76], [158, 46]) },
+    hints: { arc: traceArc([124, 104], [154, 98], [165, 72], [163, 40]) },
   },
   rear_uppercut: {
     windUp: [easeTo({ ...REAR_SIDE_LOAD, hip: [80, 117], leanDeg: 12, rearArm: [96, 0] }, 240)],
-    peak: snapTo({ ...REAR_SIDE_DRIVE, leanDeg: 6, rearArm: [26, -58] }, 240),
+    peak: snapTo({ ...REAR_SIDE_DRIVE, leanDeg: 6, rearArm: [14, -74] }, 240),
     recovery: [RETURN_TO_GUARD],
-    hints: { arc: traceArc([130, 112], [158, 106], [170, 80], [168, 48]) },
+    hints: { arc: traceArc([124, 106], [152, 100], [162, 74], [160, 42]) },
   },
   lead_body_hook: {
     windUp: [easeTo({ ...LEAD_SIDE_LOAD, hip: [84, 120], leanDeg: 24, leadArm: [104, 6] }, 270)],
     peak: snapTo(LEAD_BODY_HOOK, 230),
     recovery: [RETURN_TO_GUARD],
-    hints: { arc: traceArc([136, 126], [190, 128], [198, 100], [178, 94]) },
+    hints: { arc: traceArc([150, 80], [200, 80], [204, 124], [156, 124]) },
   },
   overhand: {
-    windUp: [easeTo({ ...REAR_SIDE_LOAD, rearArm: [30, -100] }, 230)],
-    peak: snapTo(OVERHAND, 270),
+    windUp: [
+      easeTo({ ...REAR_SIDE_LOAD, rearArm: [30, -100] }, 230),
+      accelerateTo({ ...REAR_SIDE_DRIVE, twist: 0.2, rearArm: [-38, -48] }, 150),
+    ],
+    peak: snapTo(OVERHAND, 170),
     recovery: [easeTo(GUARD, 420)],
     hints: { arc: traceArc([104, 36], [132, 14], [172, 24], [186, 54]) },
   },

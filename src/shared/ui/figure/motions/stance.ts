@@ -7,7 +7,7 @@ const FLAT_FOOT_DEG = 20;
 const TOE_RADIUS = 2;
 
 export const LEAD_TOE_X = 122;
-export const REAR_TOE_X = 66;
+export const REAR_TOE_X = 62;
 
 /** A foot with its toes on the floor at `toeX`. A `footDeg` above 20 lifts the heel. */
 export function plantFoot(toeX: number, footDeg = FLAT_FOOT_DEG, footFacing = 1): LegPose {
@@ -24,13 +24,13 @@ export function liftFoot(ankle: Point, footDeg: number): LegPose {
 }
 
 export const GUARD: Pose = {
-  hip: [82, 107],
+  hip: [82, 106],
   leanDeg: 5,
   headDeg: 8,
   twist: -0.6,
   facing: 1,
-  leadArm: [36, -66],
-  rearArm: [58, -66],
+  leadArm: [32, -66],
+  rearArm: [64, -62],
   leadLeg: plantFoot(LEAD_TOE_X),
   rearLeg: plantFoot(REAR_TOE_X, 36),
 };
@@ -43,12 +43,12 @@ export const REAR_SIDE_LOAD: Pose = { ...GUARD, hip: [80, 110], leanDeg: 3, twis
 /** The rear heel is up and the rear shoulder forward. The lead glove covers the chin. */
 export const REAR_SIDE_DRIVE: Pose = {
   ...GUARD,
-  hip: [91, 111],
+  hip: [90, 108],
   leanDeg: 14,
   headDeg: 12,
   twist: 1,
   leadArm: [58, -58],
-  rearLeg: plantFoot(REAR_TOE_X, 72),
+  rearLeg: plantFoot(REAR_TOE_X, 62),
 };
 
 /** The weight is on the lead leg, before a strike from the lead side. */
@@ -57,10 +57,10 @@ export const LEAD_SIDE_LOAD: Pose = { ...GUARD, hip: [87, 111], leanDeg: 12, twi
 /** The lead heel is up and the lead shoulder forward. The rear glove covers the chin. */
 export const LEAD_SIDE_DRIVE: Pose = {
   ...GUARD,
-  hip: [84, 109],
+  hip: [81, 110],
   twist: -1.2,
-  rearArm: [62, -72],
-  leadLeg: plantFoot(LEAD_TOE_X, 48),
+  rearArm: [66, -68],
+  leadLeg: plantFoot(LEAD_TOE_X, 38),
   rearLeg: plantFoot(REAR_TOE_X),
 };
 
