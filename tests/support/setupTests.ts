@@ -1,1 +1,3 @@
+import './simulators/installSimulators';
+
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
