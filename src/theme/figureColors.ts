@@ -1,6 +1,8 @@
 export type FigureColors = {
   shadow: string;
   opponent: string;
+  /** Opaque, because the opponent's limb is drawn over the torso. */
+  attack: string;
   ghost: string;
   arc: string;
   torso: string;
@@ -17,6 +19,7 @@ export const FIGURE_COLORS = {
   light: {
     shadow: '#1111141A',
     opponent: '#0F4C8138',
+    attack: '#C3D2E0',
     ghost: '#6B7079',
     arc: '#D71113',
     torso: '#464A54',
@@ -31,6 +34,7 @@ export const FIGURE_COLORS = {
   dark: {
     shadow: '#00000059',
     opponent: '#9CC4EE47',
+    attack: '#48566A',
     ghost: '#B0B4BA',
     arc: '#FF6B6B',
     torso: '#BCC0C8',
@@ -45,15 +49,16 @@ export const FIGURE_COLORS = {
   header: {
     shadow: '#0000002E',
     opponent: '#FFFFFF2E',
+    attack: '#B4494D',
     ghost: '#FFFFFF',
     arc: '#FFC247',
     torso: '#EFCFD0',
     hair: '#3A1012',
     leadLimb: '#D8979A',
     leadGear: '#CF9420',
-    leadTrim: '#6B1216',
+    leadTrim: '#E6C98C',
     rearLimb: '#FFFFFF',
     rearGear: '#FFC247',
-    rearTrim: '#C20F12',
+    rearTrim: '#FFF3D6',
   },
 } satisfies Record<string, FigureColors>;

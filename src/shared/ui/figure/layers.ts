@@ -19,7 +19,6 @@ export function listLayers(colors: FigureColors): Layer[] {
   return [
     { name: 'shadow', paint: { fill: colors.shadow } },
     { name: 'opponent', paint: { fill: colors.opponent } },
-    { name: 'attack', paint: { fill: colors.opponent } },
     {
       name: 'ghost',
       paint: { fill: 'none', stroke: colors.ghost, strokeWidth: 1.8, strokeDasharray: '4.5 3.5' },
@@ -32,6 +31,7 @@ export function listLayers(colors: FigureColors): Layer[] {
     { name: 'rearLeg', paint: { fill: colors.rearLimb } },
     { name: 'rearShorts', paint: { fill: colors.rearGear } },
     { name: 'rearShortsTrim', paint: { fill: colors.rearTrim } },
+    { name: 'attack', paint: { fill: colors.attack } },
     { name: 'rearArm', paint: { fill: colors.rearLimb } },
     { name: 'rearGlove', paint: { fill: colors.rearGear } },
     { name: 'rearGloveTrim', paint: { fill: colors.rearTrim } },

@@ -65,7 +65,7 @@ const CATCH: Pose = {
   leanDeg: 4,
   twist: -1.2,
   leadArm: [18, -76],
-  rearArm: [84, -8],
+  rearArm: [78, 2],
 };
 
 export const DEFENSE_MOTIONS: MotionTable = {
@@ -73,7 +73,7 @@ export const DEFENSE_MOTIONS: MotionTable = {
     windUp: [],
     peak: snapTo(CHECK, 320),
     recovery: [RETURN_TO_GUARD],
-    hints: { attack: traceOpponentLeg([182, 108], { ankle: [104, 116], footDeg: 8 }) },
+    hints: { attack: traceOpponentLeg([182, 110], { ankle: [103, 110], footDeg: 4 }) },
   },
   parry: {
     windUp: [easeTo({ ...PARRY, twist: 0, rearArm: [26, -74] }, 200)],
@@ -112,6 +112,6 @@ export const DEFENSE_MOTIONS: MotionTable = {
     windUp: [easeTo(CATCH_OPEN, 260)],
     peak: snapTo(CATCH, 240),
     recovery: [easeTo(GUARD, 380)],
-    hints: { attack: traceOpponentLeg([142, 98], { ankle: [63, 81], footDeg: -14 }) },
+    hints: { attack: traceOpponentLeg([146, 100], { ankle: [67, 81], footDeg: -22 }) },
   },
 };

@@ -12,7 +12,7 @@ import {
   SWITCHED_STANCE,
 } from './stance';
 
-export const LEAD_TEEP_CHAMBER: Pose = {
+const LEAD_TEEP_CHAMBER: Pose = {
   ...GUARD,
   hip: [68, 103],
   leanDeg: -5,
@@ -52,7 +52,7 @@ const REAR_TEEP: Pose = {
 };
 
 /** The kicking leg passes the standing leg, with the knee ahead of the foot. */
-export const KICK_SWING: Pose = {
+const KICK_SWING: Pose = {
   ...GUARD,
   hip: [86, 102],
   leanDeg: -6,
