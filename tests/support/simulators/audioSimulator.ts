@@ -3,32 +3,21 @@ import { Platform } from 'react-native';
 
 import type { SoundName } from '@/infrastructure/audio/audioService';
 
-import { SimulatedPlayer, type AssetName } from './simulatedPlayer';
+import {
+  SimulatedPlayer,
+  type AssetName,
+  type AudioSimulatorOptions,
+  type PlayerHost,
+  type SoundLogEntry,
+} from './simulatedPlayer';
 import type { CancelTask, SimulatedProcess } from './simulatedProcess';
 
 const IOS_SESSION_DEACTIVATION_DELAY_MS = 100;
 /** How long Android plays in the background without the media service. */
 const ANDROID_BACKGROUND_LIMIT_MS = 180_000;
 
-export type SoundLogEntry = {
-  name: SoundName;
-  assetName: AssetName;
-  timeMs: number;
-  /** Null while the sound plays. */
-  endMs: number | null;
-  /** True when the system started the player at the end of a call. */
-  isResumed: boolean;
-};
-
-export type AudioSimulatorOptions = {
-  /** Added to each interval between status events. */
-  tickLatenessMs: number;
-  /** On iOS, the time without a playing status at each loop boundary. */
-  loopGapMs: number;
-};
-
 /** The native side of expo-audio. The simulated iPhone's silent switch is always on. */
-export class AudioSimulator {
+export class AudioSimulator implements PlayerHost {
   readonly sounds: SoundLogEntry[] = [];
   readonly players = new Set<SimulatedPlayer>();
   playsInSilentMode = Platform.OS === 'android';

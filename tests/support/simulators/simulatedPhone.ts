@@ -1,8 +1,9 @@
 import type { AudioStatus, InterruptionMode } from 'expo-audio';
 import { Platform } from 'react-native';
 
-import { AudioSimulator, type AudioSimulatorOptions, type SoundLogEntry } from './audioSimulator';
+import { AudioSimulator } from './audioSimulator';
 import { setCurrentSimulators } from './currentSimulators';
+import type { AudioSimulatorOptions, SoundLogEntry } from './simulatedPlayer';
 import { SimulatedProcess } from './simulatedProcess';
 import {
   SpeechSimulator,

@@ -3,8 +3,7 @@ import { Platform } from 'react-native';
 
 import type { SoundName } from '@/infrastructure/audio/audioService';
 
-import type { AudioSimulator, SoundLogEntry } from './audioSimulator';
-import type { CancelTask } from './simulatedProcess';
+import type { CancelTask, SimulatedProcess } from './simulatedProcess';
 
 const SEEK_DURATION_MS = 10;
 
@@ -21,6 +20,33 @@ const ASSETS = {
 } satisfies Record<string, Asset>;
 
 export type AssetName = keyof typeof ASSETS;
+
+export type SoundLogEntry = {
+  name: SoundName;
+  assetName: AssetName;
+  timeMs: number;
+  /** Null while the sound plays. */
+  endMs: number | null;
+  /** True when the system started the player at the end of a call. */
+  isResumed: boolean;
+};
+
+export type AudioSimulatorOptions = {
+  /** Added to each interval between status events. */
+  tickLatenessMs: number;
+  /** On iOS, the time without a playing status at each loop boundary. */
+  loopGapMs: number;
+};
+
+/** What a player needs from the audio module that created it. */
+export type PlayerHost = {
+  process: SimulatedProcess;
+  options: AudioSimulatorOptions;
+  requestPlayback(player: SimulatedPlayer): void;
+  removePlayer(player: SimulatedPlayer): void;
+  logSound(name: SoundName, assetName: AssetName, isResumed: boolean): SoundLogEntry | null;
+  scheduleSessionDeactivation(): void;
+};
 
 type StatusListener = (status: Partial<AudioStatus>) => void;
 
@@ -44,7 +70,7 @@ export class SimulatedPlayer {
   private cancelEndTask: CancelTask | null = null;
 
   constructor(
-    private readonly audio: AudioSimulator,
+    private readonly audio: PlayerHost,
     private readonly assetName: AssetName,
     readonly options: AudioPlayerOptions,
   ) {
