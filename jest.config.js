@@ -27,6 +27,8 @@ function createProject({ displayName, platform, testMatch }) {
       '^@tests/(.*)$': '<rootDir>/tests/$1',
       '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
     },
+    // Global lookups through the sandbox make numeric loops several times slower.
+    sandboxInjectedGlobals: ['Math'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setupTests.ts'],
   };
 }

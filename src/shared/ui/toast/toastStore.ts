@@ -1,0 +1,17 @@
+import { create } from 'zustand';
+
+export type Toast = {
+  message: string;
+  /** A toast with an action stays until it is used or dismissed. */
+  action?: { label: string; onPress: () => void };
+};
+
+export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+export function showToast(message: string, action?: Toast['action']): void {
+  useToastStore.setState({ toast: { message, action } });
+}
+
+export function hideToast(): void {
+  useToastStore.setState({ toast: null });
+}
