@@ -1,0 +1,26 @@
+import { useAppServices } from '@/infrastructure/appServices';
+import type { VoiceOptions } from '@/infrastructure/speech/voiceOptions';
+import { showToast } from '@/shared/ui';
+
+import { usePreferences } from '../queries/preferencesQueries';
+
+export const VOICE_MISSING_MESSAGE =
+  "Your chosen voice isn't installed, so the phone's default voice is used.";
+
+/** Returns a function that speaks `text` with the stored voice settings and any `overrides`. */
+export function useVoicePreview(): (text: string, overrides?: Partial<VoiceOptions>) => void {
+  const { speech } = useAppServices();
+  const { voiceLang, rateOffset, volume } = usePreferences();
+
+  return async function previewPhrase(text, overrides) {
+    const result = await speech.previewPhrase(text, {
+      voiceLang,
+      rateOffset,
+      volume,
+      ...overrides,
+    });
+    if (result === 'voiceMissing') showToast(VOICE_MISSING_MESSAGE);
+    if (result === 'unavailable')
+      showToast("No voice is available. Check text-to-speech in your phone's settings.");
+  };
+}
