@@ -1,0 +1,111 @@
+import {
+  getEntrySteps,
+  getLearnedTechniqueIds,
+  getTechnique,
+  type Catalog,
+  type EntryRef,
+  type LevelDefinition,
+} from '@/features/catalog';
+
+import { formatStyleNames, listStyleNames } from './configText';
+import { computeCombinationShare } from './pace';
+import {
+  blendGeneratedEntries,
+  collectStyleEntries,
+  createPoolEntry,
+  generateEntries,
+  generateFreestyleEntries,
+  reduceToSingles,
+  type PoolEntry,
+} from './poolEntries';
+import { scheduleRounds } from './roundSchedule';
+import type { SessionConfig } from './sessionConfig';
+
+/** A round before its names are resolved. Rounds with the same pool share one `entries` array. */
+export type RoundDefinition = {
+  title: string;
+  difficulty: number;
+  combinationShare: number;
+  entries: readonly PoolEntry[];
+};
+
+const LEVEL_COMBINATION_SHARE = 0.4;
+const THREE_STEP_MIN_DIFFICULTY = 3;
+
+export function defineStyleRounds(config: SessionConfig, catalog: Catalog): RoundDefinition[] {
+  const generateOnce = memoize((maxStepCount: number) =>
+    config.freestyle ? generateFreestyleEntries(catalog, config, maxStepCount) : [],
+  );
+  const collectOnce = memoize((styleIds: string[], maxStepCount: number) =>
+    blendGeneratedEntries(
+      collectStyleEntries(catalog, config, styleIds),
+      generateOnce(maxStepCount),
+    ),
+  );
+
+  return scheduleRounds(config).map(({ styleIds, difficulty, isWarmUp }) => {
+    const entries = collectOnce(styleIds, difficulty >= THREE_STEP_MIN_DIFFICULTY ? 3 : 2);
+    return {
+      title: isWarmUp
+        ? 'Warm-up'
+        : formatStyleNames(listStyleNames({ ...config, styleIds }, catalog)),
+      difficulty,
+      combinationShare: computeCombinationShare(difficulty),
+      entries: isWarmUp ? reduceToSingles(entries) : entries,
+    };
+  });
+}
+
+export function defineLevelRounds(
+  config: SessionConfig,
+  catalog: Catalog,
+  { level, techniqueId }: LevelDefinition,
+): RoundDefinition[] {
+  const learnedIds = getLearnedTechniqueIds(level).filter(
+    (id) => !config.excludedTechniqueIds.includes(id),
+  );
+  const hasNewTechnique = (entry: PoolEntry): boolean =>
+    entry.steps.some((step) => step.techniqueId === techniqueId);
+
+  const alone = [createPoolEntry([techniqueId])];
+  const pairs = generateEntries(catalog, learnedIds, 2).filter(hasNewTechnique);
+  const mixed = [
+    ...learnedIds.map((id) => createPoolEntry([id])),
+    ...generateEntries(catalog, learnedIds, 3),
+  ].map((entry) => (hasNewTechnique(entry) ? { ...entry, weight: entry.weight * 2 } : entry));
+
+  const pace = { difficulty: config.difficulty, combinationShare: LEVEL_COMBINATION_SHARE };
+  return [
+    { ...pace, title: `${getTechnique(catalog, techniqueId).name} alone`, entries: alone },
+    // Exclusions can remove every pair.
+    { ...pace, title: 'In pairs', entries: pairs.length > 0 ? pairs : alone },
+    { ...pace, title: 'Everything so far', entries: mixed },
+  ];
+}
+
+export function defineDrillRounds(
+  config: SessionConfig,
+  catalog: Catalog,
+  drillEntry: EntryRef,
+): RoundDefinition[] {
+  const round = {
+    title: formatStyleNames(listStyleNames(config, catalog)),
+    difficulty: config.difficulty,
+    combinationShare: computeCombinationShare(config.difficulty),
+    entries: [{ steps: getEntrySteps(catalog, drillEntry), weight: 1, groupId: null }],
+  };
+  return Array.from({ length: config.rounds }, () => round);
+}
+
+/** Caches the results of `compute` by the JSON of its arguments. */
+function memoize<Arguments extends unknown[], Result>(
+  compute: (...args: Arguments) => Result,
+): (...args: Arguments) => Result {
+  const resultsByKey = new Map<string, Result>();
+  return (...args) => {
+    const key = JSON.stringify(args);
+    const result = resultsByKey.get(key) ?? compute(...args);
+    resultsByKey.set(key, result);
+    return result;
+  };
+}

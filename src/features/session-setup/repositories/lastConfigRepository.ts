@@ -1,0 +1,13 @@
+import type { AppDatabase } from '@/infrastructure/database/appDatabase';
+import { readSetting, writeSetting } from '@/infrastructure/database/settingsTable';
+
+import { sessionConfigSchema, type SessionConfig } from '../domain/sessionConfig';
+
+/** Null until a session has been started from Session Setup. */
+export function readLastConfig(database: AppDatabase): SessionConfig | null {
+  return sessionConfigSchema.nullable().parse(readSetting(database, 'lastConfig') ?? null);
+}
+
+export function saveLastConfig(database: AppDatabase, config: SessionConfig): void {
+  writeSetting(database, 'lastConfig', sessionConfigSchema.parse(config));
+}

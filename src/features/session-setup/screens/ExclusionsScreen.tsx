@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
+import type { ReactElement } from 'react';
+
+import {
+  CATEGORY_LABELS,
+  listCategoryTechniques,
+  TECHNIQUE_CATEGORIES,
+  useCatalog,
+  type TechniqueCategory,
+} from '@/features/catalog';
+import { AppText, Button, Chip, ChipGrid, PushedScreen, Section } from '@/shared/ui';
+import { toggleItem } from '@/shared/utils/collections';
+
+import { SilentRoundsNotice } from '../components/SilentRoundsNotice';
+import { useSetupDraft } from '../hooks/useSetupDraft';
+
+export function ExclusionsScreen(): ReactElement {
+  const { config, updateConfig } = useSetupDraft();
+  return (
+    <PushedScreen
+      title="Leave out"
+      headerAction={
+        config.excludedTechniqueIds.length > 0 && (
+          <Button
+            variant="text"
+            label="Reset"
+            onPress={() => updateConfig({ excludedTechniqueIds: [] })}
+          />
+        )
+      }
+      footer={
+        <>
+          <SilentRoundsNotice />
+          <Button label="Done" onPress={() => router.back()} />
+        </>
+      }
+    >
+      <AppText variant="detail" color="textSecondary">
+        What you mark is never called, alone or inside a combination.
+      </AppText>
+      {TECHNIQUE_CATEGORIES.map((category) => (
+        <CategoryExclusions key={category} category={category} />
+      ))}
+    </PushedScreen>
+  );
+}
+
+function CategoryExclusions({ category }: { category: TechniqueCategory }): ReactElement {
+  const { config, updateConfig } = useSetupDraft();
+  const excludedIds = config.excludedTechniqueIds;
+  const techniques = listCategoryTechniques(useCatalog(), category);
+  const categoryIds = techniques.map(({ id }) => id);
+  const otherExcludedIds = excludedIds.filter((id) => !categoryIds.includes(id));
+  const isWholeCategoryExcluded = categoryIds.every((id) => excludedIds.includes(id));
+  const categoryName = CATEGORY_LABELS[category].plural;
+
+  return (
+    <Section
+      title={categoryName}
+      action={{
+        label: `${isWholeCategoryExcluded ? 'Include' : 'Leave out'} ${categoryName.toLowerCase()}`,
+        onPress: () =>
+          updateConfig({
+            excludedTechniqueIds: isWholeCategoryExcluded
+              ? otherExcludedIds
+              : [...otherExcludedIds, ...categoryIds],
+          }),
+      }}
+    >
+      <ChipGrid>
+        {techniques.map(({ id, name }) => (
+          <Chip
+            key={id}
+            role="checkbox"
+            label={name}
+            icon={excludedIds.includes(id) ? Ban : undefined}
+            isChecked={excludedIds.includes(id)}
+            onPress={() => updateConfig({ excludedTechniqueIds: toggleItem(excludedIds, id) })}
+          />
+        ))}
+      </ChipGrid>
+    </Section>
+  );
+}
