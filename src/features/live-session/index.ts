@@ -1,0 +1,2 @@
+export { recoverSessions } from './services/recoverSessions';
+export { storeSession } from './services/storeSession';
