@@ -1,0 +1,49 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useCatalog, WEIGHTS, type StyleEntry } from '@/features/catalog';
+import { Card, IconButton, Row, SegmentedControl } from '@/shared/ui';
+import { spacing } from '@/theme';
+
+import { describePick } from '../domain/pickText';
+
+type PickCardProps = {
+  entry: StyleEntry;
+  onWeightChange: (weight: number) => void;
+  onRemove: () => void;
+};
+
+export function PickCard({ entry, onWeightChange, onRemove }: PickCardProps): ReactElement {
+  const catalog = useCatalog();
+  const { title, libraryName } = describePick(catalog, entry, entry.groupId);
+  const groupName = entry.groupId === null ? undefined : catalog.groups.get(entry.groupId)?.name;
+  return (
+    <Card style={styles.card}>
+      <Row
+        title={title}
+        subtitle={[libraryName, groupName].filter(Boolean).join(' · ') || undefined}
+        trailing={
+          <IconButton
+            icon={X}
+            label={`Remove ${title}`}
+            color="textSecondary"
+            onPress={onRemove}
+            style={styles.remove}
+          />
+        }
+      />
+      <SegmentedControl<number>
+        label={`Weight of ${title}`}
+        values={WEIGHTS}
+        selectedValue={entry.weight}
+        onChange={onWeightChange}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 0, paddingBottom: spacing.md },
+  remove: { marginRight: -10 },
+});
