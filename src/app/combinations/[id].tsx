@@ -1,0 +1,1 @@
+export { CombinationScreen as default } from '@/features/library/screens/CombinationScreen';

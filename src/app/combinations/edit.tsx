@@ -1,0 +1,1 @@
+export { CombinationEditorScreen as default } from '@/features/combination-builder/screens/CombinationEditorScreen';

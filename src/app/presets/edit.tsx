@@ -1,0 +1,1 @@
+export { PresetEditorScreen as default } from '@/features/session-setup/screens/PresetEditorScreen';

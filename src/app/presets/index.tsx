@@ -1,0 +1,1 @@
+export { PresetListScreen as default } from '@/features/session-setup/screens/PresetListScreen';

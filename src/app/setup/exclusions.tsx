@@ -1,0 +1,1 @@
+export { ExclusionsScreen as default } from '@/features/session-setup/screens/ExclusionsScreen';

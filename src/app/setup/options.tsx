@@ -1,0 +1,1 @@
+export { MoreOptionsScreen as default } from '@/features/session-setup/screens/MoreOptionsScreen';

@@ -1,0 +1,1 @@
+export { StyleSelectionScreen as default } from '@/features/session-setup/screens/StyleSelectionScreen';

@@ -1,0 +1,1 @@
+export { StyleEditorScreen as default } from '@/features/style-builder/screens/StyleEditorScreen';

@@ -1,0 +1,1 @@
+export { StyleListScreen as default } from '@/features/style-builder/screens/StyleListScreen';

@@ -1,0 +1,1 @@
+export { TechniqueScreen as default } from '@/features/library/screens/TechniqueScreen';
