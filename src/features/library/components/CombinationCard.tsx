@@ -19,11 +19,12 @@ export function CombinationCard({ combination }: { combination: Combination }): 
   const openEntry = useOpenEntry();
   const isLocked = !useHasPro() && combination.isPro;
   const phrase = buildPhrase(getStepNames(catalog, combination.steps));
+  const code = `${getStepsCode(catalog, combination.steps)}${combination.builtIn ? '' : ' · Yours'}`;
   const finalStep = combination.steps.at(-1);
 
   return (
     <TouchableCard
-      aria-label={buildRowLabel(combination.name, phrase, isLocked && 'locked')}
+      aria-label={buildRowLabel(combination.name, phrase, code, isLocked && 'locked')}
       onPress={() => openEntry({ refType: 'combination', refId: combination.id })}
       style={styles.card}
     >
@@ -31,12 +32,12 @@ export function CombinationCard({ combination }: { combination: Combination }): 
         {finalStep && <Figure techniqueId={finalStep.techniqueId} size={68} />}
       </View>
       <View style={styles.texts}>
-        <AppText variant="overline" color={isLocked ? 'textSecondary' : 'primaryText'}>
-          {`${getStepsCode(catalog, combination.steps)}${combination.builtIn ? '' : ' · Yours'}`}
-        </AppText>
         <AppText variant="title">{combination.name}</AppText>
         <AppText variant="detail" color="textSecondary">
           {phrase}
+        </AppText>
+        <AppText variant="tag" color={isLocked ? 'textSecondary' : 'primaryText'}>
+          {code}
         </AppText>
       </View>
       {isLocked && <AppIcon icon={Lock} size={18} color="textSecondary" />}

@@ -18,7 +18,7 @@ export function TechniqueCard({
   const isLocked = !useHasPro() && technique.isPro;
   return (
     <TouchableCard
-      aria-label={buildRowLabel(technique.name, isLocked && 'locked')}
+      aria-label={buildRowLabel(technique.name, isLocked ? 'locked' : technique.code)}
       onPress={() => openEntry({ refType: 'technique', refId: technique.id })}
       style={[styles.card, { width }]}
     >
