@@ -1,0 +1,97 @@
+import { expect, test } from '../support/previewApp.mts';
+
+test('Paywall', async ({ app }) => {
+  await app.open('/setup');
+  await app.useDevPanel('unavailable', 'radio');
+  await app.tap('Muay Mat');
+  await app.capture('paywall-unavailable');
+  await app.tap('Close');
+  await app.useDevPanel('offline', 'radio');
+  await app.tap('Muay Mat');
+  await app.tap('Buy');
+  await app.capture('paywall-offline');
+  await app.useDevPanel('slow', 'radio');
+  await app.tap('Retry');
+  await app.tap('Buy');
+  await app.capture('paywall-loading');
+  await app.tap('Cancel');
+  await app.capture('paywall-cancelled');
+  await app.tap('Close');
+  await app.useDevPanel('refusing', 'radio');
+  await app.tap('Muay Mat');
+  await expect(app.getText('$29.99')).toBeVisible();
+  await app.capture('paywall');
+  await app.tap('Buy · 7 days free');
+  await app.capture('dev-checkout');
+  await app.tap('Pay');
+  await app.capture('paywall-refused');
+});
+
+test('Purchases and restore', async ({ app }) => {
+  await app.open('/purchases');
+  await app.capture('purchases-free');
+  await app.tap('Restore a purchase');
+  await app.fill('E-mail', 'not an address');
+  await app.tap('Send code');
+  await app.capture('restore-email-error');
+  await app.fill('E-mail', 'name@example.com');
+  await app.tap('Send code');
+  await app.fill('Six-digit code', '012345');
+  await app.capture('restore-wrong-code');
+  await app.tap('Back');
+  await app.useDevPanel('past due');
+  await app.capture('purchases-past-due');
+  await app.useDevPanel('annual');
+  await app.open('/paywall');
+  await app.capture('paywall-already-pro');
+  await app.tap('Dev panel');
+  await app.capture('dev-panel');
+});
+
+test('Technique Manager', async ({ app }) => {
+  await app.open('/groups');
+  await app.capture('groups-free');
+  await app.open('/groups/number_codes');
+  await app.capture('group-locked');
+  await app.enablePro();
+  await app.capture('group-built-in');
+  await app.useDevPanel('Load custom records');
+  await app.open('/groups');
+  await app.capture('groups');
+  await app.tap('Saturday morning fighters class commands');
+  await app.capture('group-edit');
+  await app.fill('Cross', 'rear hook');
+  await app.tap('Save');
+  await app.capture('group-name-error');
+  await app.tap('Dismiss');
+  await app.tap('Delete group');
+  await app.capture('group-delete-question');
+});
+
+test('Style Builder and own combinations', async ({ app }) => {
+  await app.open('/styles');
+  await app.enablePro();
+  await app.capture('styles-empty');
+  await app.useDevPanel('Load custom records');
+  await app.capture('styles');
+  await app.tap('New style');
+  await app.tap('Save');
+  await app.capture('style-errors');
+  await app.tap('Add techniques');
+  await app.tap('Jab', 'checkbox');
+  await app.capture('style-picker');
+  await app.tap('Show: Combinations', 'radio');
+  await app.tap('Jab, Cross', 'checkbox');
+  await app.tap('Done · 2 picked');
+  await app.fill('Style name', 'Fight camp');
+  await app.capture('style-edit');
+  await app.tap('Save');
+  await expect(app.getControl('Fight camp')).toBeVisible();
+
+  await app.open('/combinations/edit');
+  await app.capture('combination-new');
+  await app.open('/combinations/sample-combination');
+  await app.capture('combination-own');
+  await app.tap('Edit combination');
+  await app.capture('combination-edit');
+});
