@@ -47,7 +47,15 @@ export function useLiveSession(): LiveSession | null {
     const onStored = (): void =>
       void queryClient.invalidateQueries({ queryKey: HISTORY_QUERY_KEY });
     return {
-      liveSession: createLiveSession({ database, audio, speech, planned, preferences, onStored }),
+      liveSession: createLiveSession({
+        database,
+        audio,
+        speech,
+        planned,
+        preferences,
+        random: Math.random,
+        onStored,
+      }),
       message: planned.notice,
     };
   });

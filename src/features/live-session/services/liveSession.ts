@@ -38,6 +38,7 @@ export type LiveSessionOptions = Pick<AppServices, 'audio' | 'speech'> & {
   database: AppDatabase;
   planned: PlannedSession;
   preferences: Preferences;
+  random: () => number;
   onStored: () => void;
 };
 
@@ -50,6 +51,7 @@ export function createLiveSession({
   speech,
   planned,
   preferences,
+  random,
   onStored,
 }: LiveSessionOptions): LiveSession {
   const { id, createdAt: startedAt } = createRecordIdentity();
@@ -111,7 +113,7 @@ export function createLiveSession({
       speech,
       audioOptions: preferences,
       voiceOptions: preferences,
-      random: Math.random,
+      random,
       onSnapshot: (snapshot) => store.setState({ snapshot }),
       onCheckpoint: (progress) =>
         writeCheckpoint(() => saveCheckpoint(database, buildSession(progress, 'stopped'))),
