@@ -4,8 +4,12 @@ import type { AppDatabase } from '@/infrastructure/database/appDatabase';
 import { useDatabase } from '@/infrastructure/database/databaseContext';
 import { hideToast, showToast } from '@/shared/ui';
 
-/** `onSuccess` runs after the queries have been refreshed, and only if the caller is mounted. */
-export type Mutate<Input> = (input: Input, onSuccess?: () => void) => void;
+/**
+ * `onSuccess` runs after the queries have been refreshed, and only if the caller is mounted.
+ * Retry writes the same `input` unless `onRetry` replaces that. A form passes its submit function,
+ * so that Retry includes the edits made since the failure.
+ */
+export type Mutate<Input> = (input: Input, onSuccess?: () => void, onRetry?: () => void) => void;
 
 /**
  * Returns a function that runs `write` in one transaction and then invalidates `queryKeys`.
@@ -30,11 +34,11 @@ export function useDatabaseMutation<Input>(
       }),
   });
 
-  return function runMutation(input, onSuccess) {
+  return function runMutation(input, onSuccess, onRetry) {
     // The earlier Retry would write an outdated input over this one.
     if (isError) hideToast();
     mutate(
-      { input, retry: () => runMutation(input, onSuccess) },
+      { input, retry: onRetry ?? (() => runMutation(input, onSuccess)) },
       { onSuccess: () => onSuccess?.() },
     );
   };

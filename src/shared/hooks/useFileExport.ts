@@ -1,12 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
-
 import { useAppServices } from '@/infrastructure/appServices';
 import type { AppDatabase } from '@/infrastructure/database/appDatabase';
 import { useDatabase } from '@/infrastructure/database/databaseContext';
 import type { TextFile } from '@/infrastructure/files';
 import { showToast } from '@/shared/ui';
 import { toLocalDate } from '@/shared/utils/localDate';
+
+import { useExclusiveMutation } from './useExclusiveMutation';
 
 type FileExport = { exportFile: () => void; isExporting: boolean };
 
@@ -16,27 +15,13 @@ export function useFileExport(
 ): FileExport {
   const { files } = useAppServices();
   const database = useDatabase();
-  // `isPending` updates after a render, which is too late for a double tap.
-  const isRunningRef = useRef(false);
-
-  const { mutate, isPending } = useMutation({
-    mutationFn: async (_retry: () => void) =>
-      files.shareTextFile(buildFile(database, toLocalDate(new Date()))),
-    onError: (_error, retry) =>
+  const { start, isPending } = useExclusiveMutation(
+    async () => files.shareTextFile(buildFile(database, toLocalDate(new Date()))),
+    (retry) =>
       showToast("The file couldn't be exported. Your phone's storage may be full.", {
         label: 'Retry',
         onPress: retry,
       }),
-    onSettled: () => {
-      isRunningRef.current = false;
-    },
-  });
-
-  function exportFile(): void {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
-    mutate(exportFile);
-  }
-
-  return { exportFile, isExporting: isPending };
+  );
+  return { exportFile: start, isExporting: isPending };
 }

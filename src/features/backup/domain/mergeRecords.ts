@@ -11,12 +11,17 @@ export function selectNewNamedRecords<Incoming extends NamedRecord>(
   localRecords: readonly NamedRecord[],
 ): Incoming[] {
   const localIds = new Set(localRecords.map(({ id }) => id));
-  const usedNameKeys = collectNameKeys(localRecords);
-  return incomingRecords
-    .filter(({ id }) => !localIds.has(id))
-    .map((record) => {
-      const name = findAvailableName(record.name, usedNameKeys);
-      usedNameKeys.add(getNameKey(name));
-      return { ...record, name };
-    });
+  const newRecords = incomingRecords.filter(({ id }) => !localIds.has(id));
+  const assignedKeys = collectNameKeys(localRecords);
+  // A numbered name must not take the name of a later record, which would then be renamed too.
+  const reservedKeys = collectNameKeys([...localRecords, ...newRecords]);
+
+  return newRecords.map((record) => {
+    const name = assignedKeys.has(getNameKey(record.name))
+      ? findAvailableName(record.name, reservedKeys)
+      : record.name;
+    assignedKeys.add(getNameKey(name));
+    reservedKeys.add(getNameKey(name));
+    return { ...record, name };
+  });
 }

@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import type { ReactElement } from 'react';
 
 import { useCatalog } from '@/features/catalog';
 import { useAppServices } from '@/infrastructure/appServices';
+import { useExclusiveMutation } from '@/shared/hooks/useExclusiveMutation';
 import { useFileExport } from '@/shared/hooks/useFileExport';
 import { Button, EmptyState, Notice, PushedScreen } from '@/shared/ui';
 
@@ -20,16 +20,14 @@ export function BackupScreen(): ReactElement {
     content: JSON.stringify(exportBackup(database)),
   }));
   const {
-    mutate: pickBackup,
+    start: pickBackup,
     data: result,
     isPending,
     isError,
     reset,
-  } = useMutation({
-    mutationFn: async () => {
-      const file = await files.pickFile();
-      return file && readBackupFile(file, catalog);
-    },
+  } = useExclusiveMutation(async () => {
+    const file = await files.pickFile();
+    return file && readBackupFile(file, catalog);
   });
 
   if (result && 'backup' in result) return <ImportPreview backup={result.backup} onClose={reset} />;
@@ -43,12 +41,7 @@ export function BackupScreen(): ReactElement {
       footer={
         <>
           <Button label="Export backup" isBusy={isExporting} onPress={exportFile} />
-          <Button
-            label="Import backup"
-            variant="tinted"
-            isBusy={isPending}
-            onPress={() => pickBackup()}
-          />
+          <Button label="Import backup" variant="tinted" isBusy={isPending} onPress={pickBackup} />
         </>
       }
     >

@@ -25,12 +25,12 @@ export function useSessionReviewForm(
     mode: 'onChange',
   });
   const leaveScreen = useDiscardGuard(formState.isDirty);
-  return {
-    control,
-    isDirty: formState.isDirty,
-    leaveScreen,
-    save: handleSubmit((review) =>
-      updateReview({ id: session.id, ...review }, () => leaveScreen(navigateAfterSave)),
-    ),
-  };
+
+  function save(): void {
+    void handleSubmit((review) =>
+      updateReview({ id: session.id, ...review }, () => leaveScreen(navigateAfterSave), save),
+    )();
+  }
+
+  return { control, isDirty: formState.isDirty, leaveScreen, save };
 }

@@ -9,6 +9,7 @@ import {
 } from '@/features/preferences';
 import { useAppServices } from '@/infrastructure/appServices';
 import type { VoiceOptions } from '@/infrastructure/speech/voiceOptions';
+import { useForegroundEffect } from '@/shared/hooks/useForegroundEffect';
 import { RowCard, Section, StepperRow } from '@/shared/ui';
 
 import { listLanguageOptions } from '../domain/languageOptions';
@@ -25,10 +26,12 @@ export function VoiceSection(): ReactElement {
   const { voiceLang, rateOffset, volume } = usePreferences();
   const updatePreferences = useUpdatePreferences();
   const previewPhrase = useVoicePreview();
-  const { data: installedTags } = useQuery({
+  const { data: installedTags, refetch } = useQuery({
     queryKey: ['voiceLanguages'],
     queryFn: () => speech.getLanguages(),
   });
+  // The user may have left to install a voice.
+  useForegroundEffect(() => void refetch());
 
   function changeVoice(changes: Partial<VoiceOptions>): void {
     updatePreferences(changes);
