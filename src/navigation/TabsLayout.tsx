@@ -41,6 +41,7 @@ export function TabsLayout(): ReactElement {
         <IconButton
           icon={Timer}
           label="New session"
+          iconSize={30}
           color="onPrimary"
           onPress={() => router.navigate('/setup')}
           style={styles.centerAction}

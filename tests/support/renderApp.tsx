@@ -1,4 +1,5 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Profiler } from 'react';
 import { AppState } from 'react-native';
 
 import { AppProviders } from '@/providers/AppProviders';
@@ -24,11 +25,15 @@ export function getControl(name: string, role: Role = 'button') {
 }
 
 /** Launches the real routes on `device`, at `url` as if from a link. */
-export async function renderApp(device: TestDevice, url = '/') {
+export async function renderApp(device: TestDevice, url = '/', onCommit = () => {}) {
   jest.mocked(AppState.addEventListener).mockClear();
   const rendered = await renderRouter('src/app', {
     initialUrl: url,
-    wrapper: ({ children }) => <AppProviders services={device.services}>{children}</AppProviders>,
+    wrapper: ({ children }) => (
+      <Profiler id="app" onRender={onCommit}>
+        <AppProviders services={device.services}>{children}</AppProviders>
+      </Profiler>
+    ),
   });
 
   /** Advances the simulated phone, and lets React render at least once a second. */

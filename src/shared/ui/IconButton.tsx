@@ -11,6 +11,7 @@ type IconButtonProps = TouchableProps & {
   icon: LucideIcon;
   label: string;
   color?: ColorToken;
+  iconSize?: number;
   isFilled?: boolean;
 };
 
@@ -18,13 +19,14 @@ export function IconButton({
   icon,
   label,
   color,
+  iconSize = 24,
   isFilled,
   style,
   ...touchableProps
 }: IconButtonProps): ReactElement {
   return (
     <Touchable aria-label={label} {...touchableProps} style={[styles.button, style]}>
-      <AppIcon icon={icon} size={24} color={color} isFilled={isFilled} />
+      <AppIcon icon={icon} size={iconSize} color={color} isFilled={isFilled} />
     </Touchable>
   );
 }
