@@ -26,6 +26,7 @@ export function RestoreCodeInput({
   const styles = useStyles();
   return (
     <OtpInput
+      type="numeric"
       numberOfDigits={RESTORE_CODE_LENGTH}
       disabled={isDisabled}
       focusColor={useThemeColors().primary}

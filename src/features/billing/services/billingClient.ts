@@ -12,6 +12,7 @@ import { hasProAccess } from '../domain/proAccess';
 import { emailSchema } from '../domain/restoreInput';
 import { cachedEntitlement, cachedPlans } from './billingCache';
 import { createCallQueue, type CallTimeout } from './callQueue';
+import { createCallSharing } from './callSharing';
 
 export type BillingState = {
   entitlement: Entitlement | null;
@@ -43,7 +44,7 @@ export function createBillingClient({
 }: Pick<AppServices, 'billing' | 'network' | 'secureStorage'>): BillingClient {
   const store = createStore<BillingState>(() => ({ entitlement: null, hasPro: false, plans: [] }));
   const enqueueCall = createCallQueue();
-  let pendingPurchase: Promise<void> | null = null;
+  const shareCall = createCallSharing();
 
   function callBilling<Result>(call: (timeout: CallTimeout) => Promise<Result>): Promise<Result> {
     return enqueueCall(async (timeout) => {
@@ -129,17 +130,18 @@ export function createBillingClient({
       return plans;
     },
 
-    purchase(planId) {
-      pendingPurchase ??= runPurchase(planId).finally(() => {
-        pendingPurchase = null;
-      });
-      return pendingPurchase;
-    },
+    purchase: (planId) => shareCall('purchase', () => runPurchase(planId)),
 
     requestRestoreCode: (email) =>
-      callBilling(() => billing.requestRestoreCode(emailSchema.parse(email))),
+      shareCall(`requestRestoreCode ${email}`, () =>
+        callBilling(() => billing.requestRestoreCode(emailSchema.parse(email))),
+      ),
 
     confirmRestore: (email, code) =>
-      acceptEntitlement(callBilling(() => billing.confirmRestore(emailSchema.parse(email), code))),
+      shareCall(`confirmRestore ${email} ${code}`, () =>
+        acceptEntitlement(
+          callBilling(() => billing.confirmRestore(emailSchema.parse(email), code)),
+        ),
+      ),
   };
 }
