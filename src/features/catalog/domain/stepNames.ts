@@ -30,6 +30,11 @@ export function convertSideWords(text: string, { sideTerminology, southpaw }: Si
   });
 }
 
+/** A name in capitals, such as "CK", keeps its case. */
+function lowerFirstLetter(name: string): string {
+  return name === name.toUpperCase() ? name : name.charAt(0).toLowerCase() + name.slice(1);
+}
+
 const UNCHANGED_SIDES: SideOptions = { sideTerminology: 'leadRear', southpaw: false };
 
 /** A step's name in `group`, or its standard name when there is no group. */
@@ -44,7 +49,7 @@ export function getStepName(
   if (technique.side !== 'none') return convertSideWords(name, sideOptions);
   if (step.sideOverride === undefined) return name;
   const sideWord = convertSideWords(step.sideOverride === 'lead' ? 'Lead' : 'Rear', sideOptions);
-  return `${sideWord} ${name.charAt(0).toLowerCase()}${name.slice(1)}`;
+  return `${sideWord} ${lowerFirstLetter(name)}`;
 }
 
 export function getStepNames(
