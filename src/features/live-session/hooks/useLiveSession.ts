@@ -24,7 +24,7 @@ type Launch = { liveSession: LiveSession | null; message: string | null };
  * error, stores the work done. Returns null when no config is pending or its plan is refused.
  */
 export function useLiveSession(): LiveSession | null {
-  const { audio, speech, display } = useAppServices();
+  const { audio, speech } = useAppServices();
   const database = useDatabase();
   const queryClient = useQueryClient();
   const billingClient = useBillingClient();
@@ -68,12 +68,8 @@ export function useLiveSession(): LiveSession | null {
   useEffect(() => {
     if (!liveSession) return;
     liveSession.start();
-    const exitSessionMode = display.enterSessionMode();
-    return () => {
-      liveSession.end();
-      exitSessionMode();
-    };
-  }, [liveSession, display]);
+    return liveSession.end;
+  }, [liveSession]);
 
   return liveSession;
 }

@@ -1,8 +1,9 @@
-import { router, useIsFocused, usePreventRemove } from 'expo-router';
+import { useIsFocused, usePreventRemove, useRouter } from 'expo-router';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { useAppServices } from '@/infrastructure/appServices';
 import { Button, MessageScreen, requestConfirmation } from '@/shared/ui';
 
 import { LiveSessionView } from '../components/LiveSessionView';
@@ -11,11 +12,13 @@ import type { LiveSession } from '../services/liveSession';
 import { requestSessionEnd } from '../services/requestSessionEnd';
 
 export function LiveSessionScreen(): ReactElement | null {
+  // The imperative `router` throws in this effect when a link to /live has launched the app.
+  const router = useRouter();
   const liveSession = useLiveSession();
 
   useEffect(() => {
     if (!liveSession) router.dismissTo('/');
-  }, [liveSession]);
+  }, [liveSession, router]);
 
   return liveSession && <ActiveSession liveSession={liveSession} />;
 }
@@ -31,20 +34,27 @@ async function requestDiscard(liveSession: LiveSession): Promise<void> {
 
 function ActiveSession({ liveSession }: { liveSession: LiveSession }): ReactElement | null {
   const { snapshot, outcome } = useStore(liveSession.store);
+  const { display } = useAppServices();
+  const router = useRouter();
   const isFocused = useIsFocused();
+  const isInProgress = outcome === null;
   const hasStoreFailed = outcome === 'storeFailed';
 
   usePreventRemove(
-    outcome === null || hasStoreFailed,
+    isInProgress || hasStoreFailed,
     () => void (hasStoreFailed ? requestDiscard(liveSession) : requestSessionEnd(liveSession)),
   );
+
+  useEffect(() => {
+    if (isInProgress) return display.enterSessionMode();
+  }, [isInProgress, display]);
 
   useEffect(() => {
     if (!isFocused) return;
     if (outcome === 'stored')
       router.replace({ pathname: '/summary/[sessionId]', params: { sessionId: liveSession.id } });
     if (outcome === 'discarded') router.back();
-  }, [outcome, isFocused, liveSession]);
+  }, [outcome, isFocused, liveSession, router]);
 
   if (hasStoreFailed) {
     return (
@@ -57,7 +67,7 @@ function ActiveSession({ liveSession }: { liveSession: LiveSession }): ReactElem
         <Button
           variant="text"
           label="Discard session"
-          onPress={() => requestDiscard(liveSession)}
+          onPress={() => void requestDiscard(liveSession)}
         />
       </MessageScreen>
     );
@@ -67,7 +77,7 @@ function ActiveSession({ liveSession }: { liveSession: LiveSession }): ReactElem
       <LiveSessionView
         liveSession={liveSession}
         snapshot={snapshot}
-        onStop={() => requestSessionEnd(liveSession)}
+        onStop={() => void requestSessionEnd(liveSession)}
       />
     )
   );

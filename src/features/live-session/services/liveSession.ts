@@ -1,4 +1,4 @@
-import { createStore, type StoreApi } from 'zustand';
+import { create, createStore, type StoreApi } from 'zustand';
 
 import type { Session } from '@/features/history';
 import { VOICE_MISSING_MESSAGE, type Preferences } from '@/features/preferences';
@@ -42,8 +42,8 @@ export type LiveSessionOptions = Pick<AppServices, 'audio' | 'speech'> & {
   onStored: () => void;
 };
 
-/** Its closing bell outlasts its screen, so the next session has to silence it. */
-let latestRunner: SessionRunner | undefined;
+/** A runner's closing bell outlasts its screen, so the next session has to silence it. */
+const latestRunnerStore = create<{ runner?: SessionRunner }>(() => ({}));
 
 export function createLiveSession({
   database,
@@ -100,13 +100,18 @@ export function createLiveSession({
     store.setState({ outcome: 'stored' });
   }
 
+  function retryStore(): void {
+    storeEndedSession();
+    if (store.getState().outcome === 'storeFailed') showToast("It still couldn't be saved.");
+  }
+
   function finish(progress: SessionProgress, status: Session['status']): void {
     endedSession = buildSession(progress, status);
     storeEndedSession();
   }
 
   function start(): void {
-    latestRunner?.stop();
+    latestRunnerStore.getState().runner?.stop();
     runner = startSessionRunner({
       plan: planned.plan,
       audio,
@@ -120,7 +125,7 @@ export function createLiveSession({
       onComplete: (progress) => finish(progress, 'completed'),
       onVoiceMissing: () => showToast(VOICE_MISSING_MESSAGE),
     });
-    latestRunner = runner;
+    latestRunnerStore.setState({ runner });
   }
 
   function discard(): void {
@@ -144,7 +149,7 @@ export function createLiveSession({
     start,
     end,
     discard,
-    retryStore: storeEndedSession,
+    retryStore,
     getWorkSec: () => runner?.getProgress().workSec ?? 0,
     pause: () => runner?.pause(),
     resume: () => runner?.resume(),

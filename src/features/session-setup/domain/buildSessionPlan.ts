@@ -84,9 +84,7 @@ function buildAnnouncement(
 ): string {
   const roundName = roundIndex === config.rounds - 1 ? 'Last round' : `Round ${roundIndex + 1}`;
   const isScheduled = listScheduleFeatures(config.roundSchedule).length > 0;
-  const curveText =
-    config.roundSchedule.difficultyCurve === 'steady' ? '' : `, difficulty ${round.difficulty}`;
-  return isScheduled ? `${roundName}. ${round.title}${curveText}` : roundName;
+  return isScheduled ? `${roundName}. ${round.title}` : roundName;
 }
 
 /** Resolves `requestedConfig` for the engine. Every lock is enforced here, whoever made the config. */
@@ -97,11 +95,11 @@ export function buildSessionPlan(requestedConfig: SessionConfig, context: PlanCo
   const { catalog, preferences, hasPro } = context;
   const { config, notice } = resolveConfig(requestedConfig, context);
   const level = config.levelId === null ? undefined : findLevel(config.levelId);
+  const sideOptions = { sideTerminology: preferences.sideTerminology, southpaw: config.southpaw };
   const guidedRounds = level
-    ? defineLevelRounds(config, catalog, level)
+    ? defineLevelRounds(config, catalog, level, sideOptions)
     : config.drillEntry && defineDrillRounds(config, catalog, config.drillEntry);
 
-  const sideOptions = { sideTerminology: preferences.sideTerminology, southpaw: config.southpaw };
   const resolvePools = createPoolResolver({
     ...sideOptions,
     catalog,

@@ -1,6 +1,7 @@
 import { BEGINNER_STYLE_ID, type Catalog, type FightingStyle } from '@/features/catalog';
 
 import { listScheduleFeatures } from './configText';
+import { collectStyleEntries } from './poolEntries';
 import { DEFAULT_SESSION_CONFIG, type SessionConfig } from './sessionConfig';
 
 export type StyleAvailability = 'available' | 'locked' | 'invalid';
@@ -47,7 +48,9 @@ export function restrictConfig(
   if (lockedNames.length > 0) sentences.add(`Skipped without Pro: ${lockedNames.join(', ')}.`);
   if (sentences.size === 0) return { config, notice: null };
 
-  if (styleIds.length === 0 && config.styleIds.length > 0 && !config.freestyle) {
+  const hasDroppedStyle = styleIds.length < config.styleIds.length;
+  const hasNothingToCall = collectStyleEntries(catalog, config, styleIds).length === 0;
+  if (hasDroppedStyle && hasNothingToCall && !styleIds.includes(BEGINNER_STYLE_ID)) {
     styleIds.push(BEGINNER_STYLE_ID);
     sentences.add('Using Beginner instead.');
   }

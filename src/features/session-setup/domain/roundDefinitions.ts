@@ -1,10 +1,11 @@
 import {
   getEntrySteps,
   getLearnedTechniqueIds,
-  getTechnique,
+  getStepName,
   type Catalog,
   type EntryRef,
   type LevelDefinition,
+  type SideOptions,
 } from '@/features/catalog';
 
 import { formatStyleNames, listStyleNames } from './configText';
@@ -45,10 +46,11 @@ export function defineStyleRounds(config: SessionConfig, catalog: Catalog): Roun
 
   return scheduleRounds(config).map(({ styleIds, difficulty, isWarmUp }) => {
     const entries = collectOnce(styleIds, difficulty >= THREE_STEP_MIN_DIFFICULTY ? 3 : 2);
+    const styleNames = formatStyleNames(listStyleNames({ ...config, styleIds }, catalog));
+    const curveText =
+      config.roundSchedule.difficultyCurve === 'steady' ? '' : `, difficulty ${difficulty}`;
     return {
-      title: isWarmUp
-        ? 'Warm-up'
-        : formatStyleNames(listStyleNames({ ...config, styleIds }, catalog)),
+      title: isWarmUp ? 'Warm-up' : styleNames + curveText,
       difficulty,
       combinationShare: computeCombinationShare(difficulty),
       entries: isWarmUp ? reduceToSingles(entries) : entries,
@@ -60,6 +62,7 @@ export function defineLevelRounds(
   config: SessionConfig,
   catalog: Catalog,
   { level, techniqueId }: LevelDefinition,
+  sideOptions: SideOptions,
 ): RoundDefinition[] {
   const learnedIds = getLearnedTechniqueIds(level).filter(
     (id) => !config.excludedTechniqueIds.includes(id),
@@ -74,9 +77,10 @@ export function defineLevelRounds(
     ...generateEntries(catalog, learnedIds, 3),
   ].map((entry) => (hasNewTechnique(entry) ? { ...entry, weight: entry.weight * 2 } : entry));
 
+  const techniqueName = getStepName(catalog, { techniqueId }, undefined, sideOptions);
   const pace = { difficulty: config.difficulty, combinationShare: LEVEL_COMBINATION_SHARE };
   return [
-    { ...pace, title: `${getTechnique(catalog, techniqueId).name} alone`, entries: alone },
+    { ...pace, title: `${techniqueName} alone`, entries: alone },
     // Exclusions can remove every pair.
     { ...pace, title: 'In pairs', entries: pairs.length > 0 ? pairs : alone },
     { ...pace, title: 'Everything so far', entries: mixed },

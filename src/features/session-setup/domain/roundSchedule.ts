@@ -8,11 +8,10 @@ function computeCurveFraction(
   roundIndex: number,
 ): number {
   const lastIndex = rounds - 1;
-  const middleIndex = Math.floor(lastIndex / 2);
-  if (roundSchedule.difficultyCurve === 'building' && lastIndex > 0) return roundIndex / lastIndex;
-  if (roundSchedule.difficultyCurve === 'pyramid' && middleIndex > 0)
-    return Math.min(roundIndex, lastIndex - roundIndex) / middleIndex;
-  return 1;
+  if (roundSchedule.difficultyCurve === 'steady' || rounds === 1) return 1;
+  // A pyramid needs a third round to descend in.
+  if (roundSchedule.difficultyCurve === 'building' || rounds === 2) return roundIndex / lastIndex;
+  return Math.min(roundIndex, lastIndex - roundIndex) / Math.floor(lastIndex / 2);
 }
 
 function selectRoundStyleIds(

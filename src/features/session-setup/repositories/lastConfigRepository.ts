@@ -3,7 +3,7 @@ import { readSetting, writeSetting } from '@/infrastructure/database/settingsTab
 
 import { sessionConfigSchema, type SessionConfig } from '../domain/sessionConfig';
 
-/** Null until a session has been started from Session Setup. */
+/** Null until Session Setup has started a session or changed an exclusion. */
 export function readLastConfig(database: AppDatabase): SessionConfig | null {
   return sessionConfigSchema.nullable().parse(readSetting(database, 'lastConfig') ?? null);
 }

@@ -13,20 +13,16 @@ import { AppText, Button, Chip, ChipGrid, PushedScreen, Section } from '@/shared
 import { toggleItem } from '@/shared/utils/collections';
 
 import { SilentRoundsNotice } from '../components/SilentRoundsNotice';
-import { useSetupDraft } from '../hooks/useSetupDraft';
+import { useExclusions, type Exclusions } from '../hooks/useExclusions';
 
 export function ExclusionsScreen(): ReactElement {
-  const { config, updateConfig } = useSetupDraft();
+  const exclusions = useExclusions();
   return (
     <PushedScreen
       title="Leave out"
       headerAction={
-        config.excludedTechniqueIds.length > 0 && (
-          <Button
-            variant="text"
-            label="Reset"
-            onPress={() => updateConfig({ excludedTechniqueIds: [] })}
-          />
+        exclusions.excludedIds.length > 0 && (
+          <Button variant="text" label="Reset" onPress={() => exclusions.setExcludedIds([])} />
         )
       }
       footer={
@@ -40,15 +36,19 @@ export function ExclusionsScreen(): ReactElement {
         What you mark is never called, alone or inside a combination.
       </AppText>
       {TECHNIQUE_CATEGORIES.map((category) => (
-        <CategoryExclusions key={category} category={category} />
+        <CategoryExclusions key={category} category={category} {...exclusions} />
       ))}
     </PushedScreen>
   );
 }
 
-function CategoryExclusions({ category }: { category: TechniqueCategory }): ReactElement {
-  const { config, updateConfig } = useSetupDraft();
-  const excludedIds = config.excludedTechniqueIds;
+type CategoryExclusionsProps = Exclusions & { category: TechniqueCategory };
+
+function CategoryExclusions({
+  category,
+  excludedIds,
+  setExcludedIds,
+}: CategoryExclusionsProps): ReactElement {
   const techniques = listCategoryTechniques(useCatalog(), category);
   const categoryIds = techniques.map(({ id }) => id);
   const otherExcludedIds = excludedIds.filter((id) => !categoryIds.includes(id));
@@ -61,11 +61,9 @@ function CategoryExclusions({ category }: { category: TechniqueCategory }): Reac
       action={{
         label: `${isWholeCategoryExcluded ? 'Include' : 'Leave out'} ${categoryName.toLowerCase()}`,
         onPress: () =>
-          updateConfig({
-            excludedTechniqueIds: isWholeCategoryExcluded
-              ? otherExcludedIds
-              : [...otherExcludedIds, ...categoryIds],
-          }),
+          setExcludedIds(
+            isWholeCategoryExcluded ? otherExcludedIds : [...otherExcludedIds, ...categoryIds],
+          ),
       }}
     >
       <ChipGrid>
@@ -76,7 +74,7 @@ function CategoryExclusions({ category }: { category: TechniqueCategory }): Reac
             label={name}
             icon={excludedIds.includes(id) ? Ban : undefined}
             isChecked={excludedIds.includes(id)}
-            onPress={() => updateConfig({ excludedTechniqueIds: toggleItem(excludedIds, id) })}
+            onPress={() => setExcludedIds(toggleItem(excludedIds, id))}
           />
         ))}
       </ChipGrid>
