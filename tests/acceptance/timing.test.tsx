@@ -1,21 +1,10 @@
-import { DEFAULT_SESSION_CONFIG, saveLastConfig } from '@/features/session-setup';
-import { renderApp, screen } from '@tests/support/renderApp';
-import { createTestDevice } from '@tests/support/testDevice';
-
-const READY_MS = 10_000;
+import { screen } from '@tests/support/renderApp';
+import { READY_MS, skipTime, startSession } from '@tests/support/sessionFlows';
 
 async function runTwoShortRounds() {
-  const device = await createTestDevice();
-  saveLastConfig(device.database, {
-    ...DEFAULT_SESSION_CONFIG,
-    rounds: 2,
-    roundSec: 30,
-    restSec: 15,
-  });
-  const app = await renderApp(device, '/setup');
-  await app.press('Start');
-  await app.advanceTime(READY_MS + 80_000);
-  return device;
+  const launched = await startSession({ rounds: 2, roundSec: 30, restSec: 15 });
+  await skipTime(launched, READY_MS + 80_000);
+  return launched;
 }
 
 test('check 2: bells and claps sound at their times', async () => {

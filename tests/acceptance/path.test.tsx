@@ -1,0 +1,47 @@
+import { getControl, screen } from '@tests/support/renderApp';
+import { launchApp, navigateBack, skipTime, type LaunchedApp } from '@tests/support/sessionFlows';
+import { createTestDevice } from '@tests/support/testDevice';
+
+/** Level 1's Ready phase, three rounds and two rests. */
+const LEVEL_DURATION_MS = 10_000 + 240_000;
+
+async function startFirstLevel(isPro: boolean): Promise<LaunchedApp> {
+  const launched = await launchApp(await createTestDevice({ isPro }), '/path');
+  await launched.app.press('Start level');
+  return launched;
+}
+
+test('check 6: completing level 1 makes level 2 available to a Pro user', async () => {
+  const launched = await startFirstLevel(true);
+
+  await skipTime(launched, LEVEL_DURATION_MS);
+  expect(screen.getByText('Unlocked: Level 2 · Cross')).toBeOnTheScreen();
+  await navigateBack(launched.app);
+
+  expect(getControl('Level 1, Jab, completed')).toBeOnTheScreen();
+  expect(getControl('Level 2, Cross, available')).toBeOnTheScreen();
+});
+
+test('check 6: completing level 1 shows level 2 with a lock to a free user', async () => {
+  const launched = await startFirstLevel(false);
+
+  await skipTime(launched, LEVEL_DURATION_MS);
+  expect(screen.getByText('Next, with Pro: Level 2 · Cross')).toBeOnTheScreen();
+  await navigateBack(launched.app);
+
+  expect(getControl('Level 1, Jab, completed')).toBeOnTheScreen();
+  expect(getControl('Level 2, Cross, locked')).toBeOnTheScreen();
+});
+
+test('check 6: a level stopped in its last second is not completed', async () => {
+  const launched = await startFirstLevel(true);
+
+  await skipTime(launched, LEVEL_DURATION_MS - 500);
+  await launched.app.press('Stop');
+  await launched.app.press('End session');
+  expect(screen.getByText('Finish all three rounds to complete this level.')).toBeOnTheScreen();
+  await navigateBack(launched.app);
+
+  expect(getControl('Level 1, Jab, available')).toBeOnTheScreen();
+  expect(getControl('Level 2, Cross, locked')).toBeOnTheScreen();
+});
