@@ -75,12 +75,10 @@ test('a cancelled picker resolves to null', async () => {
 
 test('a picked file has the size and text of its copy when the picker reports no size', async () => {
   mockContentByUri.set('file:///cache/copy.json', '{}');
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri: 'file:///cache/copy.json', name: 'backup.json', lastModified: 0 }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: 'file:///cache/copy.json', name: 'backup.json', lastModified: 0 }],
+  });
 
   const file = await deviceFiles.pickFile();
 

@@ -38,7 +38,7 @@ export function useDatabaseMutation<Input>(
     // The earlier Retry would write an outdated input over this one.
     if (isError) hideToast();
     mutate(
-      { input, retry: onRetry ?? (() => runMutation(input, onSuccess)) },
+      { input, retry: onRetry ?? (() => runMutation(input, onSuccess, onRetry)) },
       { onSuccess: () => onSuccess?.() },
     );
   };

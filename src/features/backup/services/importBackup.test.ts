@@ -1,4 +1,3 @@
-import { deleteSession } from '@/features/history/repositories/sessionRepository';
 import { readLevels } from '@/features/level-path';
 import { createBackup } from '@tests/support/backupFixture';
 import { createSession } from '@tests/support/storedSessions';
@@ -13,7 +12,7 @@ const LATER = '2027-01-10T10:00:00.000Z';
 let database: Awaited<ReturnType<typeof createTestDatabase>>;
 
 beforeEach(async () => {
-  jest.useFakeTimers({ now: new Date(createBackup().exportedAt), advanceTimers: false });
+  jest.useFakeTimers({ now: new Date(createBackup().exportedAt) });
   database = await createTestDatabase();
 });
 
@@ -143,7 +142,7 @@ test('the name of a built-in style gets a number', () => {
 
 test('a deleted session comes back', () => {
   importBackup(database, createBackup());
-  deleteSession(database, 'session-2');
+  database.connection.run("DELETE FROM sessions WHERE id = 'session-2'");
 
   importBackup(database, createBackup());
 

@@ -41,7 +41,7 @@ export function HistoryScreen(): ReactElement {
         <SessionListItem
           session={session}
           onDelete={() =>
-            confirmDelete({
+            void confirmDelete({
               subject: 'session',
               message: DELETE_SESSION_MESSAGE,
               onConfirm: () => deleteSession(session.id),

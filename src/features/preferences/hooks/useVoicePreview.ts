@@ -12,7 +12,7 @@ export function useVoicePreview(): (text: string, overrides?: Partial<VoiceOptio
   const { speech } = useAppServices();
   const { voiceLang, rateOffset, volume } = usePreferences();
 
-  return async function previewPhrase(text, overrides) {
+  async function previewPhrase(text: string, overrides?: Partial<VoiceOptions>): Promise<void> {
     const result = await speech.previewPhrase(text, {
       voiceLang,
       rateOffset,
@@ -22,5 +22,7 @@ export function useVoicePreview(): (text: string, overrides?: Partial<VoiceOptio
     if (result === 'voiceMissing') showToast(VOICE_MISSING_MESSAGE);
     if (result === 'unavailable')
       showToast("No voice is available. Check text-to-speech in your phone's settings.");
-  };
+  }
+
+  return (text, overrides) => void previewPhrase(text, overrides);
 }
