@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import {
@@ -39,13 +39,25 @@ export function CustomGroupForm({ group }: { group: TechniqueGroup }): ReactElem
   const deleteGroup = useCatalogMutation(deleteCustomGroup);
   const duplicateGroup = useDuplicateGroup(catalog.groups.get(group.id) ?? group);
   const previewPhrase = useVoicePreview();
-  const { control, handleSubmit, formState, getValues, reset } = useForm({
+  const { control, handleSubmit, formState, getValues, reset, subscribe, trigger } = useForm({
     resolver: zodResolver(
       customGroupSchema.extend({ name: createUniqueNameSchema(catalog.groups.values(), group.id) }),
     ),
     defaultValues: group,
   });
   const leaveScreen = useDiscardGuard(formState.isDirty);
+
+  // A shared name marks two fields, and the form revalidates only the field that changed.
+  const hasNameErrors = formState.errors.techniqueNames !== undefined;
+  useEffect(() => {
+    if (!hasNameErrors) return;
+    return subscribe({
+      formState: { values: true },
+      callback: ({ type }) => {
+        if (type === 'change') void trigger('techniqueNames');
+      },
+    });
+  }, [hasNameErrors, subscribe, trigger]);
 
   function saveAndThen(onSaved: () => void): void {
     void handleSubmit(
