@@ -10,14 +10,23 @@ const TRANSFORMED_PACKAGES = [
   'pure-rand',
 ];
 
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+
 function createProject({ displayName, platform, testMatch }) {
-  const babelTransform = require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'];
+  const [babelJest, babelOptions] = require(`jest-expo/${platform}/jest-preset`).transform[
+    SOURCE_PATTERN
+  ];
+  // The app ships with React Compiler, whose memoisation can change behaviour, so the tests use it.
+  const babelTransform = [
+    babelJest,
+    { ...babelOptions, caller: { ...babelOptions.caller, supportsReactCompiler: true } },
+  ];
   return {
     displayName,
     testMatch,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-reanimated/jest/resolver',
-    transform: { '\\.mjs$': babelTransform },
+    transform: { [SOURCE_PATTERN]: babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
       '/node_modules/react-native-reanimated/plugin/',

@@ -1,6 +1,5 @@
 import { querySessionRow, requestRowDelete } from '@tests/support/historyActions';
 import { fireEvent, renderApp, screen } from '@tests/support/renderApp';
-import { pressForQuestion } from '@tests/support/sessionFlows';
 import { insertDailySessions } from '@tests/support/storedSessions';
 import { createTestDevice } from '@tests/support/testDevice';
 
@@ -33,7 +32,7 @@ test('check 10: deleting from the detail screen has the same result', async () =
   await fireEvent.press(querySessionRow('Wed 13 Jan'));
   await app.settle();
 
-  await pressForQuestion(app, 'Delete session');
+  await app.press('Delete session');
   await app.press('Delete');
 
   expectRecalculatedHistory();

@@ -5,7 +5,6 @@ import {
   launchApp,
   listPhrases,
   openSetup,
-  pressForQuestion,
   READY_MS,
   SHORT_CONFIG,
   skipTime,
@@ -52,7 +51,7 @@ describe.each([
   async function pressStart() {
     const device = await createConfiguredDevice({ excludedTechniqueIds: ['jab'] });
     const launched = await launchApp(device, url);
-    await pressForQuestion(launched.app, startLabel);
+    await launched.app.press(startLabel);
     return launched;
   }
 

@@ -6,7 +6,6 @@ import {
 } from '@tests/support/customRecords';
 import { listSpokenPhrases, openLink } from '@tests/support/proActions';
 import { queryControl, renderApp, screen } from '@tests/support/renderApp';
-import { pressForQuestion } from '@tests/support/sessionFlows';
 import { createTestDevice } from '@tests/support/testDevice';
 
 async function buildCombination(techniqueNames: string[]) {
@@ -103,7 +102,7 @@ test('the Style Builder offers the own combination', async () => {
 test('the delete question names the styles affected', async () => {
   const { app } = await renderWithFinisher('/combinations/edit?combinationId=finisher');
 
-  await pressForQuestion(app, 'Delete combination');
+  await app.press('Delete combination');
 
   expect(screen.getByText(/^It will be removed from “Fight camp”\./)).toBeOnTheScreen();
 });
@@ -112,7 +111,7 @@ test('a delete empties the style and returns to the Library', async () => {
   const { device, app } = await renderWithFinisher('/combinations/finisher');
 
   await app.press('Edit combination');
-  await pressForQuestion(app, 'Delete combination');
+  await app.press('Delete combination');
   await app.press('Delete');
 
   expect(app.getPathname()).toBe('/library');

@@ -6,7 +6,6 @@ import {
   createConfiguredDevice,
   launchApp,
   openSetup,
-  pressForQuestion,
   SHORT_CONFIG,
 } from '@tests/support/sessionFlows';
 import { setDiskFull } from '@tests/support/testDatabase';
@@ -156,7 +155,7 @@ describe('presets', () => {
     const { app } = await openWithPreset('/presets');
     await app.press('Tuesday');
 
-    await pressForQuestion(app, 'Delete preset');
+    await app.press('Delete preset');
     await app.press('Delete');
 
     expect(screen.getByText('No presets yet')).toBeOnTheScreen();

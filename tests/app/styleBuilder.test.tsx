@@ -1,7 +1,6 @@
 import { insertGroup, insertStyle, readCustomRecords } from '@tests/support/customRecords';
 import { openLink, pressTwice } from '@tests/support/proActions';
 import { getControl, queryControl, renderApp, screen } from '@tests/support/renderApp';
-import { pressForQuestion } from '@tests/support/sessionFlows';
 import { setDiskFull } from '@tests/support/testDatabase';
 import { createTestDevice } from '@tests/support/testDevice';
 
@@ -116,7 +115,7 @@ test('a failed save keeps the form, and Retry stores it', async () => {
 test('a deleted style leaves the list', async () => {
   const { app } = await openEditor('Fight camp');
 
-  await pressForQuestion(app, 'Delete style');
+  await app.press('Delete style');
   await app.press('Delete');
 
   expect(screen.getByText('No styles of your own yet')).toBeOnTheScreen();

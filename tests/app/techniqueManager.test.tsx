@@ -7,7 +7,6 @@ import {
 } from '@tests/support/customRecords';
 import { listSpokenPhrases, openLink, pressTwice } from '@tests/support/proActions';
 import { getControl, queryControl, renderApp, screen } from '@tests/support/renderApp';
-import { pressForQuestion } from '@tests/support/sessionFlows';
 import { createTestDevice } from '@tests/support/testDevice';
 
 const DUPLICATE_NAME_MESSAGE = 'Another technique in this group has that name.';
@@ -156,7 +155,7 @@ test('an edit made after building a style is stored too', async () => {
 test('the delete question names the styles affected', async () => {
   const { app } = await openGroup('Gym words');
 
-  await pressForQuestion(app, 'Delete group');
+  await app.press('Delete group');
 
   expect(
     screen.getByText(
@@ -168,7 +167,7 @@ test('the delete question names the styles affected', async () => {
 test('Cancel in the delete question keeps the group', async () => {
   const { app, readGroups } = await openGroup('Gym words');
 
-  await pressForQuestion(app, 'Delete group');
+  await app.press('Delete group');
   await app.press('Cancel');
 
   expect(readGroups()).toHaveLength(1);
@@ -178,7 +177,7 @@ test('deleting an edited group returns to the list with no discard question', as
   const { app } = await openGroup('Gym words');
   await app.typeText('Jab', 'Poke');
 
-  await pressForQuestion(app, 'Delete group');
+  await app.press('Delete group');
   await app.press('Delete');
 
   expect(screen.getByText("Use your gym's words")).toBeOnTheScreen();
@@ -186,7 +185,7 @@ test('deleting an edited group returns to the list with no discard question', as
 
 test('a style emptied by the delete is disabled in Setup until it is edited', async () => {
   const { app } = await openGroup('Gym words');
-  await pressForQuestion(app, 'Delete group');
+  await app.press('Delete group');
   await app.press('Delete');
   await openLink(app, '/setup');
   expect(queryControl('Old gym', 'checkbox')).toBeNull();

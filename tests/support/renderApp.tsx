@@ -64,7 +64,8 @@ export async function renderApp(device: TestDevice, url = '/', onCommit = () => 
     settle,
 
     async press(name: string, role?: Role) {
-      await fireEvent.press(getControl(name, role));
+      // `fireEvent.press` would await a handler's promise, which stays pending while a sheet asks.
+      await fireEvent(getControl(name, role), 'click');
       await settle();
     },
 

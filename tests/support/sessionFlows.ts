@@ -8,7 +8,7 @@ import {
   type SessionConfig,
 } from '@/features/session-setup';
 
-import { act, fireEvent, getControl, renderApp, type RenderedApp } from './renderApp';
+import { act, renderApp, type RenderedApp } from './renderApp';
 import { createTestDevice, type TestDevice, type TestDeviceOptions } from './testDevice';
 
 export const READY_MS = 10_000;
@@ -63,12 +63,6 @@ export async function skipTime({ app, phone }: LaunchedApp, durationMs: number):
 /** Dispatches the action that Android Back and the back gesture dispatch. */
 export async function navigateBack(app: RenderedApp): Promise<void> {
   await act(async () => router.back());
-  await app.settle();
-}
-
-/** `app.press` awaits the promise of the handler, which a handler that asks in a sheet holds open. */
-export async function pressForQuestion(app: RenderedApp, name: string): Promise<void> {
-  await fireEvent(getControl(name), 'click');
   await app.settle();
 }
 
