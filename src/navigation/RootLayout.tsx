@@ -1,9 +1,13 @@
-import { Stack, usePathname } from 'expo-router';
+import { Stack, usePathname, type UnknownOutputParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { closeSheet } from '@/shared/ui';
 import { useThemeColors } from '@/theme';
+
+function getEditorId(routeName: string, params: UnknownOutputParams): string {
+  return [routeName, params.styleId, params.groupId, params.combinationId, params.presetId].join();
+}
 
 export function RootLayout(): ReactElement {
   const colors = useThemeColors();
@@ -22,6 +26,10 @@ export function RootLayout(): ReactElement {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="live" dangerouslySingular options={{ animation: 'fade' }} />
         <Stack.Screen name="summary/[sessionId]" options={{ animation: 'fade' }} />
+        {/* A link to another record opens a second editor, and the first keeps its typed text. */}
+        <Stack.Screen name="styles/edit" dangerouslySingular={getEditorId} />
+        <Stack.Screen name="combinations/edit" dangerouslySingular={getEditorId} />
+        <Stack.Screen name="presets/edit" dangerouslySingular={getEditorId} />
         <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
       </Stack>
     </SafeAreaProvider>

@@ -18,7 +18,7 @@ export function useCatalogMutation<Input>(
 ): Mutate<Input> {
   const requireProAccess = useRequireProAccess();
   const mutate = useDatabaseMutation(write, [CATALOG_QUERY_KEY]);
-  return (input, onSuccess) => {
-    if (requireProAccess('customization')) mutate(input, onSuccess);
+  return (input, onSuccess, onRetry) => {
+    if (requireProAccess('customization')) mutate(input, onSuccess, onRetry);
   };
 }

@@ -64,7 +64,11 @@ export function CombinationForm({ combination, isNew }: CombinationFormProps): R
   function storeCombination(edited: CustomCombination): void {
     const openSaved = (): void =>
       router.replace({ pathname: '/combinations/[id]', params: { id: edited.id } });
-    saveCombination(edited, () => leaveScreen(isNew ? openSaved : router.back));
+    saveCombination(edited, () => leaveScreen(isNew ? openSaved : router.back), save);
+  }
+
+  function save(): void {
+    void handleSubmit(storeCombination)();
   }
 
   return (
@@ -96,7 +100,7 @@ export function CombinationForm({ combination, isNew }: CombinationFormProps): R
               {phrase}
             </AppText>
           )}
-          <Button label="Save" onPress={handleSubmit(storeCombination)} />
+          <Button label="Save" onPress={save} />
         </>
       }
     >

@@ -1,5 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import {
   getStepName,
@@ -8,7 +9,8 @@ import {
   useCatalog,
   type Step,
 } from '@/features/catalog';
-import { AppText, Chip, ChipGrid, FigurePlayer, Section } from '@/shared/ui';
+import { AppText, Chip, ChipScroller, FigurePlayer, Section } from '@/shared/ui';
+import { MIN_TOUCH_SIZE } from '@/theme';
 
 type StepSequenceProps = { steps: readonly Step[]; onRemove: (stepIndex: number) => void };
 
@@ -27,9 +29,11 @@ export function StepSequence({ steps, onRemove }: StepSequenceProps): ReactEleme
         <AppText
           variant="detail"
           color="textSecondary"
+          style={styles.hint}
         >{`Tap ${MIN_STEP_COUNT} to ${MAX_STEP_COUNT} techniques in the order you throw them.`}</AppText>
       ) : (
-        <ChipGrid>
+        // One line, so that adding a step does not move the techniques under the user's finger.
+        <ChipScroller>
           {steps.map((step, stepIndex) => (
             <Chip
               key={stepIndex}
@@ -40,8 +44,10 @@ export function StepSequence({ steps, onRemove }: StepSequenceProps): ReactEleme
               onPress={() => onRemove(stepIndex)}
             />
           ))}
-        </ChipGrid>
+        </ChipScroller>
       )}
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ hint: { minHeight: MIN_TOUCH_SIZE } });

@@ -52,7 +52,10 @@ function PresetForm({ preset, isNew }: { preset: Preset; isNew: boolean }): Reac
   });
   const leaveScreen = useDiscardGuard(formState.isDirty);
   const goBack = (): void => leaveScreen(router.back);
-  const save = handleSubmit(({ name }) => savePreset({ ...preset, name }, goBack));
+
+  function save(): void {
+    void handleSubmit(({ name }) => savePreset({ ...preset, name }, goBack, save))();
+  }
 
   return (
     <PushedScreen
@@ -74,7 +77,7 @@ function PresetForm({ preset, isNew }: { preset: Preset; isNew: boolean }): Reac
         label="Preset name"
         placeholder="Tuesday bag work"
         autoFocus={isNew}
-        onSubmitEditing={() => save()}
+        onSubmitEditing={save}
       />
       <Section title="Setup">
         <ConfigDetailsCard

@@ -49,10 +49,18 @@ export function StyleForm({ fightingStyle, isNew }: StyleFormProps): ReactElemen
   const leaveScreen = useDiscardGuard(formState.isDirty && !isPicking);
 
   function storeStyle(editedStyle: CustomStyle): void {
-    saveStyle({ ...editedStyle, updatedAt: new Date().toISOString() }, () => {
-      showToast(`“${editedStyle.name}” is ready to choose in your setup.`);
-      leaveScreen(router.back);
-    });
+    saveStyle(
+      { ...editedStyle, updatedAt: new Date().toISOString() },
+      () => {
+        showToast(`“${editedStyle.name}” is ready to choose in your setup.`);
+        leaveScreen(router.back);
+      },
+      save,
+    );
+  }
+
+  function save(): void {
+    void handleSubmit(storeStyle)();
   }
 
   if (isPicking) {
@@ -81,7 +89,7 @@ export function StyleForm({ fightingStyle, isNew }: StyleFormProps): ReactElemen
       footer={
         <>
           {entriesError?.message !== undefined && <Notice isError message={entriesError.message} />}
-          <Button label="Save" onPress={handleSubmit(storeStyle)} />
+          <Button label="Save" onPress={save} />
         </>
       }
     >

@@ -62,10 +62,14 @@ export function CustomGroupForm({ group }: { group: TechniqueGroup }): ReactElem
   function saveAndThen(onSaved: () => void): void {
     void handleSubmit(
       (editedGroup) =>
-        saveGroup(editedGroup, () => {
-          reset(editedGroup);
-          onSaved();
-        }),
+        saveGroup(
+          editedGroup,
+          () => {
+            reset(editedGroup);
+            onSaved();
+          },
+          () => saveAndThen(onSaved),
+        ),
       () => showToast('Fix the names marked in red, then save.'),
     )();
   }
