@@ -9,8 +9,9 @@ type DevBilling = Pick<AppServices, 'billing' | 'network'> & { fakeBilling: Fake
 
 /** The fake, seeded from the cached entitlement so that a reload does not drop Pro. */
 export function createDevBilling({
+  network,
   secureStorage,
-}: Pick<AppServices, 'secureStorage'>): DevBilling {
+}: Pick<AppServices, 'network' | 'secureStorage'>): DevBilling {
   const purchaseStore = createPurchaseStore();
   const fakeBilling = createFakeBilling({ purchaseStore, openCheckout });
 
@@ -27,7 +28,9 @@ export function createDevBilling({
   return {
     fakeBilling,
     billing: { ...fakeBilling, getEntitlement: () => seeding.then(fakeBilling.getEntitlement) },
-    // The fake runs in this process, so it is reachable unless its mode says otherwise.
-    network: { isOnline: async () => fakeBilling.settings.getState().mode !== 'offline' },
+    network: {
+      isOnline: async () =>
+        fakeBilling.settings.getState().mode !== 'offline' && network.isOnline(),
+    },
   };
 }

@@ -146,3 +146,19 @@ describe('modes', () => {
     expect(buyerBilling.purchaseStore.purchasesByEmail.size).toBe(0);
   });
 });
+
+test('a refused restore of an ended purchase keeps the current one', async () => {
+  buyerBilling.setPurchase(
+    { plan: 'monthly', status: 'canceled', expiresAt: '2027-01-01T00:00:00.000Z' },
+    BUYER_EMAIL,
+  );
+  otherBilling.setPurchase(
+    { plan: 'lifetime', status: 'active', expiresAt: null },
+    'other@example.com',
+  );
+  await requestCode(0.5);
+
+  await expect(otherBilling.confirmRestore(BUYER_EMAIL, '500000')).rejects.toThrow('has ended');
+
+  expect(await otherBilling.getEntitlement()).toMatchObject({ tier: 'pro', plan: 'lifetime' });
+});

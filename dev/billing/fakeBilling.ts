@@ -75,9 +75,9 @@ export function createFakeBilling({
     if (mode === 'slow') await new Promise((resolve) => setTimeout(resolve, slowDelayMs));
   }
 
-  function buildEntitlement(): Entitlement {
+  function buildEntitlement(email = customerEmail): Entitlement {
     const checkedAt = new Date().toISOString();
-    const purchase = customerEmail === null ? undefined : purchasesByEmail.get(customerEmail);
+    const purchase = email === null ? undefined : purchasesByEmail.get(email);
     if (!purchase)
       return {
         tier: 'free',
@@ -91,7 +91,7 @@ export function createFakeBilling({
     return {
       ...purchase,
       tier: hasExpired ? 'free' : 'pro',
-      customerRef: customerEmail,
+      customerRef: email,
       checkedAt,
     };
   }
@@ -160,6 +160,8 @@ export function createFakeBilling({
       if (Date.now() >= issued.expiresAtMs)
         throw new BillingError('refused', 'That code has expired. Send a new one.');
       issued.isUsed = true;
+      if (buildEntitlement(email).tier === 'free')
+        throw new BillingError('refused', 'The purchase for this e-mail address has ended.');
       customerEmail = email;
       return buildEntitlement();
     },

@@ -22,12 +22,14 @@ const previewFiles: FileService = {
 /** Replacements for the services that a browser lacks. */
 export function createPreviewStandIns(): Pick<
   AppServices,
-  'audio' | 'display' | 'files' | 'secureStorage'
+  'audio' | 'display' | 'files' | 'network' | 'secureStorage'
 > {
   return {
     audio: previewAudio,
     display: { enterSessionMode: () => () => undefined },
     files: previewFiles,
+    // A browser on a machine with no network still reaches the fake, which runs in the page.
+    network: { isOnline: async () => true },
     secureStorage: {
       readItem: async (key) => localStorage.getItem(key),
       writeItem: async (key, value) => localStorage.setItem(key, value),

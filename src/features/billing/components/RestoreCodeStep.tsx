@@ -23,8 +23,6 @@ export function RestoreCodeStep({ email, onChangeEmail }: RestoreCodeStepProps):
       if (enteredCode.length < RESTORE_CODE_LENGTH)
         throw new BillingError('refused', 'Enter all six digits.');
       await billingClient.confirmRestore(email, enteredCode);
-      if (!billingClient.checkProAccess())
-        throw new BillingError('refused', 'The purchase for this e-mail address has ended.');
     },
   });
   const resend = useMutation({ mutationFn: billingClient.requestRestoreCode });
