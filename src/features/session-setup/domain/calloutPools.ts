@@ -6,6 +6,7 @@ import {
   type Step,
 } from '@/features/catalog';
 
+import { memoize } from './memoize';
 import { isCombination, type PoolEntry } from './poolEntries';
 import type { PlannedCallout, PlannedRound } from './sessionPlan';
 
@@ -17,6 +18,7 @@ export type NamingOptions = SideOptions & {
   followUpIds: readonly string[];
 };
 
+type CalloutNames = Omit<PlannedCallout, 'weight'>;
 type CalloutPools = Pick<PlannedRound, 'techniquePool' | 'combinationPool'>;
 
 /** Returns a function that resolves the spoken names of a round's entries. */
@@ -24,27 +26,26 @@ export function createPoolResolver(
   options: NamingOptions,
 ): (entries: readonly PoolEntry[]) => CalloutPools {
   const { catalog, hasPro, calloutGroupId, followUpIds } = options;
-  const poolsByEntries = new Map<readonly PoolEntry[], CalloutPools>();
 
-  function resolveCallout(entry: PoolEntry): PlannedCallout {
-    const group = resolveCalloutGroup(catalog, entry.groupId ?? calloutGroupId, hasPro);
+  function createNameResolver(groupId: string | null): (steps: readonly Step[]) => CalloutNames {
+    const group = resolveCalloutGroup(catalog, groupId, hasPro);
     const getName = (step: Step): string => getStepName(catalog, step, group, options);
-    return {
-      sequenceKey: entry.steps.map(({ techniqueId }) => techniqueId).join(' '),
-      stepNames: entry.steps.map(getName),
-      weight: entry.weight,
-      followUpNames: isCombination(entry)
-        ? followUpIds.map((techniqueId) => getName({ techniqueId }))
-        : [],
-    };
+    const followUpNames = followUpIds.map((techniqueId) => getName({ techniqueId }));
+    // The rounds of a session share their `steps` arrays.
+    return memoize((steps) => ({
+      sequenceKey: steps.map(({ techniqueId }) => techniqueId).join(' '),
+      stepNames: steps.map(getName),
+      followUpNames: steps.length > 1 ? followUpNames : [],
+    }));
+  }
+  const getNameResolver = memoize(createNameResolver);
+
+  function resolveCallout({ steps, weight, groupId }: PoolEntry): PlannedCallout {
+    return { ...getNameResolver(groupId ?? calloutGroupId)(steps), weight };
   }
 
-  return function resolvePools(entries) {
-    const pools = poolsByEntries.get(entries) ?? {
-      techniquePool: entries.filter((entry) => !isCombination(entry)).map(resolveCallout),
-      combinationPool: entries.filter(isCombination).map(resolveCallout),
-    };
-    poolsByEntries.set(entries, pools);
-    return pools;
-  };
+  return memoize((entries) => ({
+    techniquePool: entries.filter((entry) => !isCombination(entry)).map(resolveCallout),
+    combinationPool: entries.filter(isCombination).map(resolveCallout),
+  }));
 }

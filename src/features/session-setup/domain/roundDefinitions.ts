@@ -9,6 +9,7 @@ import {
 } from '@/features/catalog';
 
 import { formatStyleNames, listStyleNames } from './configText';
+import { memoize } from './memoize';
 import { computeCombinationShare } from './pace';
 import {
   blendGeneratedEntries,
@@ -37,15 +38,18 @@ export function defineStyleRounds(config: SessionConfig, catalog: Catalog): Roun
   const generateOnce = memoize((maxStepCount: number) =>
     config.freestyle ? generateFreestyleEntries(catalog, config, maxStepCount) : [],
   );
-  const collectOnce = memoize((styleIds: string[], maxStepCount: number) =>
-    blendGeneratedEntries(
-      collectStyleEntries(catalog, config, styleIds),
-      generateOnce(maxStepCount),
-    ),
+  const collectOnce = memoize(
+    ({ styleIds, maxStepCount }: { styleIds: string[]; maxStepCount: number }) =>
+      blendGeneratedEntries(
+        collectStyleEntries(catalog, config, styleIds),
+        generateOnce(maxStepCount),
+      ),
+    JSON.stringify,
   );
 
   return scheduleRounds(config).map(({ styleIds, difficulty, isWarmUp }) => {
-    const entries = collectOnce(styleIds, difficulty >= THREE_STEP_MIN_DIFFICULTY ? 3 : 2);
+    const maxStepCount = difficulty >= THREE_STEP_MIN_DIFFICULTY ? 3 : 2;
+    const entries = collectOnce({ styleIds, maxStepCount });
     const styleNames = formatStyleNames(listStyleNames({ ...config, styleIds }, catalog));
     const curveText =
       config.roundSchedule.difficultyCurve === 'steady' ? '' : `, difficulty ${difficulty}`;
@@ -99,17 +103,4 @@ export function defineDrillRounds(
     entries: [{ steps: getEntrySteps(catalog, drillEntry), weight: 1, groupId: null }],
   };
   return Array.from({ length: config.rounds }, () => round);
-}
-
-/** Caches the results of `compute` by the JSON of its arguments. */
-function memoize<Arguments extends unknown[], Result>(
-  compute: (...args: Arguments) => Result,
-): (...args: Arguments) => Result {
-  const resultsByKey = new Map<string, Result>();
-  return (...args) => {
-    const key = JSON.stringify(args);
-    const result = resultsByKey.get(key) ?? compute(...args);
-    resultsByKey.set(key, result);
-    return result;
-  };
 }
