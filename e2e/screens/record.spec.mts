@@ -14,7 +14,7 @@ test('History', async ({ app }) => {
   await app.tap('Muay Mat + Muay Khao');
   await app.capture('session-detail');
   await app.tap('Effort 5 of 5', 'radio');
-  await app.useDevPanel('Fail writes');
+  await app.failWrites();
   await app.tap('Save');
   await app.capture('write-failed');
   await app.tap('Dismiss');

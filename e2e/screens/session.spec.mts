@@ -75,7 +75,7 @@ test('Live Session and Summary', async ({ app }) => {
   await app.advanceUntil(app.getControl('Skip rest'));
   await app.advanceSeconds(2);
   await app.capture('live-rest');
-  await app.useDevPanel('Fail writes');
+  await app.failWrites();
   await app.advanceUntil(app.getText("Your session isn't saved yet"));
   await app.capture('live-store-failed');
   await app.useDevPanel('Allow writes');

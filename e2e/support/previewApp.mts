@@ -1,6 +1,5 @@
 import path from 'node:path';
 
-import { AxeBuilder } from '@axe-core/playwright';
 import {
   expect,
   test as baseTest,
@@ -10,6 +9,8 @@ import {
   type TestInfo,
 } from '@playwright/test';
 
+import { findSeriousViolations } from './accessibilityScan.mts';
+
 const START_TIME = new Date('2027-01-14T18:10:00');
 const BUNDLE_TIMEOUT_MS = 240_000;
 const ANIMATION_DURATION_MS = 600;
@@ -18,6 +19,8 @@ const MAX_ADVANCE_SEC = 400;
 
 /** Drives the browser preview as a user would. */
 export class PreviewApp {
+  /** Matches the console errors that the test causes on purpose. */
+  expectedErrorPattern?: RegExp;
   private devTools?: CDPSession;
 
   constructor(
@@ -61,6 +64,12 @@ export class PreviewApp {
     await this.page.waitForTimeout(ANIMATION_DURATION_MS);
     if (await closeButton.isVisible()) await closeButton.click();
     await expect(this.page.getByRole('dialog')).toHaveCount(0);
+  }
+
+  /** Makes every database write fail. SQLite's web worker then logs errors of its own. */
+  async failWrites() {
+    this.expectedErrorPattern = /^Error code \d+: /;
+    await this.useDevPanel('Fail writes');
   }
 
   async enablePro() {
@@ -134,11 +143,9 @@ export class PreviewApp {
       style:
         '[data-testid="dev-panel-handle"], .__expo_fast_refresh { visibility: hidden } * { outline: none }',
     });
-    const { violations } = await new AxeBuilder({ page: this.page }).setLegacyMode().analyze();
-    const seriousViolations = violations
-      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 240)} ${nodes[0].failureSummary}`);
-    expect.soft(seriousViolations, `accessibility of ${stateName}`).toEqual([]);
+    expect
+      .soft(await findSeriousViolations(this.page), `accessibility of ${stateName}`)
+      .toEqual([]);
   }
 }
 
@@ -154,8 +161,10 @@ export const test = baseTest.extend<{ app: PreviewApp }>({
     await page.routeWebSocket(/\/hot/, () => undefined);
     await page.clock.install({ time: START_TIME });
 
-    await runTest(new PreviewApp(page, testInfo));
-    expect(errors, 'errors in the console').toEqual([]);
+    const app = new PreviewApp(page, testInfo);
+    await runTest(app);
+    const unexpectedErrors = errors.filter((error) => !app.expectedErrorPattern?.test(error));
+    expect(unexpectedErrors, 'errors in the console').toEqual([]);
   },
 });
 

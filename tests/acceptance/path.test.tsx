@@ -19,7 +19,7 @@ test('check 6: completing level 1 makes level 2 available to a Pro user', async 
   await navigateBack(launched.app);
 
   expect(getControl('Level 1, Jab, completed')).toBeOnTheScreen();
-  expect(getControl('Level 2, Cross, available')).toBeOnTheScreen();
+  expect(getControl('Level 2, up next, Cross, 3 rounds · 4 min, available')).toBeOnTheScreen();
 });
 
 test('check 6: completing level 1 shows level 2 with a lock to a free user', async () => {
@@ -30,7 +30,7 @@ test('check 6: completing level 1 shows level 2 with a lock to a free user', asy
   await navigateBack(launched.app);
 
   expect(getControl('Level 1, Jab, completed')).toBeOnTheScreen();
-  expect(getControl('Level 2, Cross, locked')).toBeOnTheScreen();
+  expect(getControl('Level 2, up next, Cross, 3 rounds · 4 min, locked')).toBeOnTheScreen();
 });
 
 test('check 6: a level stopped in its last second is not completed', async () => {
@@ -42,6 +42,6 @@ test('check 6: a level stopped in its last second is not completed', async () =>
   expect(screen.getByText('Finish all three rounds to complete this level.')).toBeOnTheScreen();
   await navigateBack(launched.app);
 
-  expect(getControl('Level 1, Jab, available')).toBeOnTheScreen();
+  expect(getControl('Level 1, up next, Jab, 3 rounds · 4 min, available')).toBeOnTheScreen();
   expect(getControl('Level 2, Cross, locked')).toBeOnTheScreen();
 });

@@ -21,7 +21,7 @@ test('Path shows completed, available and locked levels', async () => {
   await openAfterLevels(1, '/path');
 
   expect(getControl('Level 1, Jab, completed')).toBeOnTheScreen();
-  expect(getControl('Level 2, Cross, available')).toBeOnTheScreen();
+  expect(getControl('Level 2, up next, Cross, 3 rounds · 4 min, available')).toBeOnTheScreen();
   expect(screen.getAllByRole('button', { name: /^Level .*, locked$/ })).toHaveLength(8);
 });
 

@@ -29,7 +29,7 @@ export function AchievementsScreen(): ReactElement {
 function AchievementCard({ achievement }: { achievement: Achievement }): ReactElement {
   const { title, rule, progress, target, metric, unlockedAt } = achievement;
   return (
-    <Card accessible style={styles.card}>
+    <Card accessible tabIndex={0} style={styles.card}>
       <AchievementBadge achievement={achievement} size={60} />
       <View style={styles.texts}>
         <AppText variant="title" isCentered>

@@ -27,7 +27,9 @@ export function LevelListItem({ progress, isNext }: LevelListItemProps): ReactEl
         <Touchable
           aria-label={buildRowLabel(
             `Level ${progress.level}`,
+            isNext && 'up next',
             technique.name,
+            isNext && LEVEL_LENGTH_TEXT,
             isCompleted && 'completed',
             isLocked && 'locked',
             !isLocked && !isCompleted && 'available',

@@ -66,6 +66,7 @@ export function LiveSessionView({
 
   return (
     <View
+      testID="live-session"
       style={[
         styles.column,
         {

@@ -79,5 +79,5 @@ export function RunningStage({ snapshot, planned, palette }: RunningStageProps):
 
 const styles = StyleSheet.create({
   introduction: { flex: 1, minHeight: 0, justifyContent: 'center' },
-  upNext: { gap: 2, padding: spacing.md, borderRadius: cornerRadii.card },
+  upNext: { gap: 2, marginBottom: spacing.xs, padding: spacing.md, borderRadius: cornerRadii.card },
 });

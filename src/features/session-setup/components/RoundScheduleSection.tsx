@@ -2,15 +2,7 @@ import type { ReactElement } from 'react';
 
 import { openPaywall, useHasPro } from '@/features/billing';
 import { useCatalog } from '@/features/catalog';
-import {
-  LinkRow,
-  NumberBadge,
-  openOptionSheet,
-  Row,
-  RowCard,
-  Section,
-  SegmentedControl,
-} from '@/shared/ui';
+import { LinkRow, openOptionSheet, Row, RowCard, Section, SegmentedControl } from '@/shared/ui';
 
 import { CURVE_LABELS, formatStyleNames, listStyleNames } from '../domain/configText';
 import { scheduleRounds, type ScheduledRound } from '../domain/roundSchedule';
@@ -59,7 +51,6 @@ export function RoundScheduleSection(): ReactElement {
     roundIndex: number,
   ): ReactElement {
     const rowProps = {
-      leading: <NumberBadge value={roundIndex + 1} />,
       title: formatStyleNames(listStyleNames({ ...config, styleIds }, catalog)),
       subtitle: `Round ${roundIndex + 1} · ${isWarmUp ? 'warm-up' : `difficulty ${difficulty}`}`,
     };
