@@ -40,5 +40,6 @@ test('Path', async ({ app }) => {
   await app.capture('level-locked');
   await app.tap('Back');
   await app.useDevPanel('Complete all levels');
+  await app.open('/path');
   await app.capture('path-finished');
 });

@@ -25,6 +25,14 @@ test('Paywall', async ({ app }) => {
   await app.capture('dev-checkout');
   await app.tap('Pay');
   await app.capture('paywall-refused');
+
+  await app.tap('Dev panel');
+  await app.tap('slow', 'radio');
+  for (let delaySec = 3; delaySec < 20; delaySec += 1) await app.tap('Increase delay');
+  await app.tap('Close');
+  await app.tap('Buy · 7 days free');
+  await app.advanceUntil(app.getText(/took too long/));
+  await app.capture('paywall-timed-out');
 });
 
 test('Purchases and restore', async ({ app }) => {

@@ -38,6 +38,9 @@ test('Settings and backup', async ({ app, page }) => {
   await app.tap('Bell');
   await app.capture('settings-bell-sheet');
   await app.tap('Close');
+  await app.tap('Technique names');
+  await app.capture('settings-names-sheet');
+  await app.tap('Close');
   await app.tap('Backup');
   await app.capture('backup');
   await app.importFile('tests/fixtures/backup-v1.json');

@@ -25,6 +25,17 @@ test('first launch and Session Setup', async ({ app }) => {
   await app.tap('Save current setup');
   await app.tap('Save');
   await app.capture('preset-name-error');
+
+  await app.open('/techniques/jab');
+  await app.tap('Drill this');
+  await app.capture('exclusion-question');
+  await app.open('/setup');
+  await app.tap('Start timer only');
+  await app.advanceSeconds(20);
+  await app.capture('live-timer-only');
+  app.page.on('dialog', (dialog) => void dialog.accept());
+  await app.open();
+  await app.capture('home-session-recovered');
 });
 
 test('Session Setup with Pro', async ({ app }) => {

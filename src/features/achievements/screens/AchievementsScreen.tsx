@@ -29,7 +29,7 @@ export function AchievementsScreen(): ReactElement {
 function AchievementCard({ achievement }: { achievement: Achievement }): ReactElement {
   const { title, rule, progress, target, metric, unlockedAt } = achievement;
   return (
-    <Card accessible tabIndex={0} style={styles.card}>
+    <Card accessible style={styles.card}>
       <AchievementBadge achievement={achievement} size={60} />
       <View style={styles.texts}>
         <AppText variant="title" isCentered>
@@ -52,7 +52,7 @@ function AchievementCard({ achievement }: { achievement: Achievement }): ReactEl
           variant="tag"
           color="primaryText"
           isCentered
-        >{`Unlocked ${formatDate(unlockedAt, 'full')}`}</AppText>
+        >{`Unlocked\n${formatDate(unlockedAt, 'full')}`}</AppText>
       )}
     </Card>
   );

@@ -8,8 +8,8 @@ import { spacing } from '@/theme';
 const BENEFITS = [
   '17 more fighting styles',
   'All ten levels and the full library',
-  'Follow-ups, calisthenics and round schedules',
-  'Your own styles, combinations and names',
+  'Follow-ups, calisthenics, schedules',
+  'Your own styles, combos and names',
 ];
 
 export function ProBenefits(): ReactElement {

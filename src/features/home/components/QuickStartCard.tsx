@@ -17,8 +17,10 @@ import {
   useLastConfig,
   useStartSession,
 } from '@/features/session-setup';
-import { AppText, Button, Card, Figure, IconButton, Notice } from '@/shared/ui';
+import { AppText, Button, Card, IconButton, Notice } from '@/shared/ui';
 import { COMPACT_FONT_SCALE, cornerRadii, createThemedStyles, spacing } from '@/theme';
+
+import { CardFigure } from './CardFigure';
 
 export function QuickStartCard(): ReactElement {
   const styles = useStyles();
@@ -53,11 +55,8 @@ export function QuickStartCard(): ReactElement {
             >{`Leaving out: ${exclusions}`}</AppText>
           )}
         </View>
-        <View style={styles.figure}>
-          <Figure techniqueId="rear_body_kick" size={112} />
-        </View>
+        <CardFigure techniqueId="rear_body_kick" />
       </View>
-      {notice !== null && <Notice message={notice} />}
       <View style={[styles.row, styles.actions]}>
         <Button
           label="Quick Start"
@@ -73,6 +72,7 @@ export function QuickStartCard(): ReactElement {
           style={styles.setupButton}
         />
       </View>
+      {notice !== null && <Notice message={notice} />}
     </Card>
   );
 }
@@ -81,7 +81,6 @@ const useStyles = createThemedStyles((colors) => ({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
-  figure: { marginLeft: -spacing.lg },
   actions: { gap: spacing.md },
   setupButton: {
     width: 54,

@@ -3,8 +3,10 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Button, Card, Figure } from '@/shared/ui';
+import { AppText, Button, Card } from '@/shared/ui';
 import { spacing } from '@/theme';
+
+import { CardFigure } from './CardFigure';
 
 export function WelcomeCard(): ReactElement {
   return (
@@ -18,7 +20,7 @@ export function WelcomeCard(): ReactElement {
             Set your rounds, put the phone down and throw what you hear.
           </AppText>
         </View>
-        <Figure techniqueId="jab" size={104} />
+        <CardFigure techniqueId="jab" />
       </View>
       <Button label="Start" icon={Play} onPress={() => router.navigate('/setup')} />
     </Card>

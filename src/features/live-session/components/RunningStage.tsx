@@ -39,6 +39,15 @@ export function RunningStage({ snapshot, planned, palette }: RunningStageProps):
     style: { color: palette.foreground },
   };
 
+  const round = planned.plan.rounds[snapshot.roundIndex];
+  if (
+    phase === 'round' &&
+    round?.techniquePool.length === 0 &&
+    round.combinationPool.length === 0
+  ) {
+    return <SpokenText lines={['Free work']} color={palette.foreground} />;
+  }
+
   function renderSpeech(): ReactElement {
     if (phase === 'ready' && introduction !== null) {
       return (

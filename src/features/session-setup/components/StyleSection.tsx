@@ -83,7 +83,7 @@ export function StyleSection(): ReactElement {
       <RowCard>
         <SwitchRow
           title="Freestyle"
-          subtitle="Random short combinations of the basics"
+          subtitle="Random combos of the basics"
           isOn={config.freestyle}
           onChange={(freestyle) => updateConfig({ freestyle })}
         />

@@ -49,6 +49,8 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     paddingHorizontal: spacing.sm,
     paddingBottom: spacing.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },

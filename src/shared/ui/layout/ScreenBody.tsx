@@ -36,6 +36,8 @@ export function ScreenBody({
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + CARET_CLEARANCE}
           keyboardShouldPersistTaps="handled"
+          // A hardware keyboard can then scroll content that has no control.
+          tabIndex={0}
           contentContainerStyle={[styles.scrollContent, !footer && { paddingBottom: bottomInset }]}
         >
           {banner}
@@ -63,6 +65,8 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.sm,
     paddingTop: spacing.md,
     paddingHorizontal: spacing.page,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: shadows.raised,
   },
