@@ -4,9 +4,8 @@
  *   npm run figures                          every still, in each palette
  *   npm run figures -- jab jab,cross         one film strip for each comma-separated list of ids
  *
- * Requires `chromium` on PATH.
+ * Requires Chromium, on PATH or at CHROMIUM_PATH.
  */
-import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
@@ -16,6 +15,8 @@ import { listLayers, VIEW_BOX } from '@/shared/ui/figure/layers';
 import { FIGURE_IDS, hasPoses } from '@/shared/ui/figure/motions';
 import { buildTimeline, getStillFrame, sampleFrame } from '@/shared/ui/figure/timeline';
 import { FIGURE_COLORS } from '@/theme/figureColors';
+
+import { findChromiumExecutable } from './chromium.mts';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const SHEET_WIDTH = 1800;
@@ -64,8 +65,7 @@ function createSheets(idLists: string[]): Sheet[] {
 }
 
 async function writeSheets(sheets: Sheet[]): Promise<void> {
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: findChromiumExecutable() });
   try {
     const page = await browser.newPage({
       viewport: { width: SHEET_WIDTH, height: 200 },

@@ -18,7 +18,7 @@ test('with no cached entitlement the customer is free', async () => {
   expect(await billing.getEntitlement()).toMatchObject({ tier: 'free' });
 });
 
-test('the offline mode takes the network down', async () => {
+test('the offline mode makes isOnline false', async () => {
   const { fakeBilling, network } = await createFromDevice(false);
 
   fakeBilling.settings.setState({ mode: 'offline' });

@@ -29,7 +29,7 @@ const CUFF_PATH =
   'M-82 134 H104 Q122 134 122 152 V232 Q122 264 90 264 H-68 Q-100 264 -100 232 V152 Q-100 134 -82 134Z';
 const STRAP_SEAM_PATH = 'M-36 199 H58';
 
-export type MarkPaint = { glove: string; ring: string };
+type MarkPaint = { glove: string; ring: string };
 
 function computeRingPoint(degrees: number): { x: number; y: number } {
   const radians = (degrees * Math.PI) / 180;

@@ -8,7 +8,7 @@ import {
 } from './signal.ts';
 
 /** One vibration mode of a struck body. */
-export type ModalPartial = {
+type ModalPartial = {
   frequencyHz: number;
   amplitude: number;
   /** Time to fall by 60 dB. */
@@ -26,7 +26,7 @@ export type PercussionModel = {
   saturationAmplitude: number;
 };
 
-export type Strike = { startSec: number; gain: number };
+type Strike = { startSec: number; gain: number };
 
 /** Below 1, so that a beating pair never cancels completely. */
 const SPLIT_MODE_GAIN = 0.35;

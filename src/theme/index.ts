@@ -1,4 +1,4 @@
-export { phaseColors, type ColorToken, type PhaseColors, type ThemeColors } from './colors';
+export { phaseColors, type ColorToken, type PhaseColors } from './colors';
 export { cornerRadii, MIN_TOUCH_SIZE, shadows, spacing } from './metrics';
 export {
   COMPACT_FONT_SCALE,

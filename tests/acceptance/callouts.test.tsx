@@ -1,22 +1,15 @@
-import { saveCustomStyle } from '@/features/catalog';
-import { createCustomStyle } from '@tests/support/planBuilder';
-import { screen } from '@tests/support/renderApp';
-import {
-  createConfiguredDevice,
-  launchApp,
-  listPhrases,
-  openSetup,
-  READY_MS,
-  skipTime,
-} from '@tests/support/sessionFlows';
+import { createStyleEntry, insertStyle } from '@tests/support/customRecords';
+import { launchApp, screen } from '@tests/support/renderApp';
+import { createConfiguredDevice, openSetup, READY_MS } from '@tests/support/sessionFlows';
+import { listPhrases } from '@tests/support/simulators/spokenPhrases';
 
 /** Opens Setup with a style whose one entry is "Jab, Cross, Lead kick". */
 async function openSetupWithOneCombination() {
   const device = await createConfiguredDevice({ styleIds: ['custom'] }, { isPro: true });
-  saveCustomStyle(
-    device.database,
-    createCustomStyle([{ refType: 'combination', refId: 'one_two_switch_kick' }]),
-  );
+  insertStyle(device.database, {
+    id: 'custom',
+    entries: [createStyleEntry('combination', 'one_two_switch_kick')],
+  });
   return launchApp(device, '/setup');
 }
 
@@ -26,7 +19,7 @@ test('check 3: at Novice speed and difficulty 1, every gap is at least 4.0 s', a
   await launched.app.press('Difficulty: 1', 'radio');
   await launched.app.press('Start');
 
-  await skipTime(launched, READY_MS + 60_000);
+  await launched.app.advanceTimeBatched(READY_MS + 60_000);
 
   const callouts = launched.phone.utterances;
   const gapsMs = callouts.slice(1).map(({ startMs }, index) => startMs - callouts[index].endMs);
@@ -40,20 +33,20 @@ test('check 4: every follow-up comes right after a combination, never a techniqu
     { isPro: true },
   );
   // With two entries the no-repeat rule alternates them, and neither is called "Jab" or "Check".
-  saveCustomStyle(
-    device.database,
-    createCustomStyle([
-      { refType: 'technique', refId: 'rear_knee' },
-      { refType: 'combination', refId: 'one_two' },
-    ]),
-  );
+  insertStyle(device.database, {
+    id: 'custom',
+    entries: [
+      createStyleEntry('technique', 'rear_knee'),
+      createStyleEntry('combination', 'one_two'),
+    ],
+  });
   const launched = await launchApp(device, '/setup');
   await launched.app.press('Between callouts', 'switch');
   await launched.app.press('Start');
 
-  await skipTime(launched, READY_MS + 30_000);
+  await launched.app.advanceTimeBatched(READY_MS + 30_000);
 
-  const phrases = listPhrases(launched);
+  const phrases = listPhrases(launched.phone);
   const precedingPhrases = phrases.filter((_, index) => /^(Jab|Check)$/.test(phrases[index + 1]));
   expect(precedingPhrases.length).toBeGreaterThanOrEqual(3);
   expect(new Set(precedingPhrases)).toEqual(new Set(['Jab, Cross']));
@@ -64,7 +57,7 @@ test('check 4: the screen shows a follow-up under its combination', async () => 
   await launched.app.press('Between callouts', 'switch');
   await launched.app.press('Start');
 
-  await skipTime(launched, READY_MS + 4000);
+  await launched.app.advanceTimeBatched(READY_MS + 4000);
 
   expect(screen.getByTestId('spoken-text')).toHaveTextContent(/^JabCrossLead kick\+ (Jab|Check)$/);
 });
@@ -73,9 +66,9 @@ test('check 5: an orthodox user hears the lead kick of a combination as "Lead ki
   const launched = await openSetupWithOneCombination();
   await launched.app.press('Start');
 
-  await skipTime(launched, READY_MS + 2000);
+  await launched.app.advanceTimeBatched(READY_MS + 2000);
 
-  expect(listPhrases(launched)).toEqual(['Jab, Cross, Lead kick']);
+  expect(listPhrases(launched.phone)).toEqual(['Jab, Cross, Lead kick']);
 });
 
 test('check 5: a southpaw hears and sees it as "Rear kick"', async () => {
@@ -83,8 +76,8 @@ test('check 5: a southpaw hears and sees it as "Rear kick"', async () => {
   await launched.app.press('Southpaw', 'switch');
   await launched.app.press('Start');
 
-  await skipTime(launched, READY_MS + 2000);
+  await launched.app.advanceTimeBatched(READY_MS + 2000);
 
-  expect(listPhrases(launched)).toEqual(['Jab, Cross, Rear kick']);
+  expect(listPhrases(launched.phone)).toEqual(['Jab, Cross, Rear kick']);
   expect(screen.getByTestId('spoken-text')).toHaveTextContent('JabCrossRear kick');
 });

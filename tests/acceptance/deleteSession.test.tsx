@@ -1,5 +1,5 @@
-import { querySessionRow, requestRowDelete } from '@tests/support/historyActions';
-import { fireEvent, renderApp, screen } from '@tests/support/renderApp';
+import { pressSessionRow, querySessionRow, requestRowDelete } from '@tests/support/historyRows';
+import { renderApp, screen } from '@tests/support/renderApp';
 import { insertDailySessions } from '@tests/support/storedSessions';
 import { createTestDevice } from '@tests/support/testDevice';
 
@@ -29,8 +29,7 @@ test('check 10: deleting from the row removes the session and recalculates the t
 
 test('check 10: deleting from the detail screen has the same result', async () => {
   const app = await openHistoryOfThreeDays();
-  await fireEvent.press(querySessionRow('Wed 13 Jan'));
-  await app.settle();
+  await pressSessionRow(app, 'Wed 13 Jan');
 
   await app.press('Delete session');
   await app.press('Delete');

@@ -1,6 +1,7 @@
+import { getMailedCode } from '@tests/support/billingActions';
 import { readCustomRecords } from '@tests/support/customRecords';
-import { getMailedCode, listSpokenPhrases, openLink } from '@tests/support/proActions';
 import { getControl, renderApp, screen, type RenderedApp } from '@tests/support/renderApp';
+import { listDistinctPhrases } from '@tests/support/simulators/spokenPhrases';
 import { createTestDevice } from '@tests/support/testDevice';
 
 import { createPurchaseStore } from '../../dev/billing/purchaseStore';
@@ -13,7 +14,7 @@ async function renameFirstCode(app: RenderedApp, newName: string) {
   await app.typeText('Jab', newName);
   await app.press('Save');
 
-  await openLink(app, '/setup');
+  await app.openLink('/setup');
   await app.press('New style');
   await app.typeText('Style name', 'My gym');
   await app.press('Add techniques');
@@ -38,7 +39,7 @@ test('check 7: a style built from a renamed group speaks "Jab"', async () => {
   await app.press('Done · 1 picked');
   await saveAndRunStyle(app);
 
-  expect(listSpokenPhrases(device)).toEqual(['Jab']);
+  expect(listDistinctPhrases(device.phone)).toEqual(['Jab']);
 });
 
 test('check 7: a name that no built-in group has is spoken alone and in a combination', async () => {
@@ -52,7 +53,7 @@ test('check 7: a name that no built-in group has is spoken alone and in a combin
   await app.press('Done · 2 picked');
   await saveAndRunStyle(app);
 
-  expect(listSpokenPhrases(device)).toEqual(['Sting', 'Sting, 2']);
+  expect(listDistinctPhrases(device.phone)).toEqual(['Sting', 'Sting, 2']);
 });
 
 test('check 8: saving a style with no entries shows an error and stores nothing', async () => {

@@ -1,9 +1,9 @@
 import { screen } from '@tests/support/renderApp';
-import { READY_MS, skipTime, startSession } from '@tests/support/sessionFlows';
+import { READY_MS, startSession } from '@tests/support/sessionFlows';
 
 async function runTwoShortRounds() {
   const launched = await startSession({ rounds: 2, roundSec: 30, restSec: 15 });
-  await skipTime(launched, READY_MS + 80_000);
+  await launched.app.advanceTimeBatched(READY_MS + 80_000);
   return launched;
 }
 

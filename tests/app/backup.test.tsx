@@ -20,7 +20,7 @@ async function pickFile(
   return app;
 }
 
-test("a Pro user's export holds the documented keys and no entitlement", async () => {
+test("a Pro user's export contains the documented keys and no entitlement", async () => {
   const device = await createTestDevice({ isPro: true });
   const app = await renderApp(device, '/backup');
 
@@ -46,7 +46,7 @@ test("a Pro user's export holds the documented keys and no entitlement", async (
 });
 
 describe('the preview', () => {
-  test('lists what the file holds', async () => {
+  test('lists what the file contains', async () => {
     await pickFile(await createTestDevice());
 
     for (const text of [

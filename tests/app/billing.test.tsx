@@ -1,8 +1,8 @@
 import type { Href } from 'expo-router';
 
 import { unavailableBilling } from '@/infrastructure/billing/unavailableBilling';
-import { getMailedCode, openLink, pressTwice } from '@tests/support/proActions';
-import { getControl, queryControl, renderApp, screen } from '@tests/support/renderApp';
+import { getMailedCode } from '@tests/support/billingActions';
+import { getControl, launchApp, queryControl, renderApp, screen } from '@tests/support/renderApp';
 import { createTestDevice } from '@tests/support/testDevice';
 
 import { createNewPurchase } from '../../dev/billing/fakeBilling';
@@ -12,8 +12,7 @@ const UNAVAILABLE_MESSAGE =
   "Purchases aren't available in this version of the app. Everything free keeps working.";
 
 async function openPaywall() {
-  const device = await createTestDevice();
-  return { device, app: await renderApp(device, '/paywall') };
+  return launchApp(await createTestDevice(), '/paywall');
 }
 
 async function renderReleaseApp(url: string) {
@@ -72,7 +71,7 @@ describe('Paywall', () => {
     const { device, app } = await openPaywall();
     device.fakeBilling.settings.setState({ mode: 'slow' });
 
-    await pressTwice(app, BUY_WITH_TRIAL);
+    await app.pressTwice(BUY_WITH_TRIAL);
     await app.advanceTime(15_000);
 
     expect(device.openCheckout).toHaveBeenCalledTimes(1);
@@ -183,8 +182,6 @@ describe('Restore', () => {
     return { device, app };
   }
 
-  afterEach(() => jest.spyOn(Math, 'random').mockRestore());
-
   test('a code with a leading zero restores the purchase and returns to Purchases', async () => {
     const { app } = await enterEmail();
     jest.spyOn(Math, 'random').mockReturnValue(0.0123455);
@@ -242,7 +239,7 @@ describe('Restore', () => {
     device.fakeBilling.purchaseStore.outbox.subscribe(onMail);
     device.fakeBilling.settings.setState({ mode: 'slow' });
 
-    await pressTwice(app, 'Send code');
+    await app.pressTwice('Send code');
     await app.advanceTime(7000);
 
     expect(onMail).toHaveBeenCalledTimes(1);
@@ -254,7 +251,7 @@ describe('Restore', () => {
     await app.typeText('Six-digit code', getMailedCode(device));
     device.fakeBilling.settings.setState({ mode: 'slow' });
 
-    await pressTwice(app, 'Restore');
+    await app.pressTwice('Restore');
     await app.advanceTime(7000);
 
     expect(app.getPathname()).toBe('/purchases');
@@ -325,7 +322,7 @@ describe('Purchases', () => {
     await app.press('Monthly', 'radio');
     await app.press(BUY_WITH_TRIAL);
 
-    await openLink(app, '/settings');
+    await app.openLink('/settings');
     await app.press('Purchases');
 
     expect(screen.getByText('Pro · Monthly')).toBeOnTheScreen();

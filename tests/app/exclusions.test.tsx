@@ -1,14 +1,12 @@
 import { readLastConfig } from '@/features/session-setup';
-import { getControl, screen } from '@tests/support/renderApp';
+import { getControl, launchApp, screen } from '@tests/support/renderApp';
 import {
   createConfiguredDevice,
-  launchApp,
-  listPhrases,
   openSetup,
   READY_MS,
   SHORT_CONFIG,
-  skipTime,
 } from '@tests/support/sessionFlows';
+import { listPhrases } from '@tests/support/simulators/spokenPhrases';
 
 test('Setup names a category as one word and single techniques by name', async () => {
   const { app } = await openSetup();
@@ -67,16 +65,16 @@ describe.each([
     const launched = await pressStart();
 
     await launched.app.press('Include for this session');
-    await skipTime(launched, READY_MS + 2000);
+    await launched.app.advanceTimeBatched(READY_MS + 2000);
 
-    expect(listPhrases(launched).at(-1)).toBe('Jab');
+    expect(listPhrases(launched.phone).at(-1)).toBe('Jab');
   });
 
   test('leaves the last used setup unchanged', async () => {
     const launched = await pressStart();
 
     await launched.app.press('Include for this session');
-    await skipTime(launched, READY_MS + 2000);
+    await launched.app.advanceTimeBatched(READY_MS + 2000);
     await launched.app.press('Stop');
     await launched.app.press('End session');
 

@@ -1,19 +1,15 @@
-import { getControl, queryControl, screen } from '@tests/support/renderApp';
-import {
-  completeLevels,
-  launchApp,
-  listPhrases,
-  READY_MS,
-  skipTime,
-} from '@tests/support/sessionFlows';
+import { getControl, launchApp, queryControl, screen } from '@tests/support/renderApp';
+import { READY_MS } from '@tests/support/sessionFlows';
+import { listPhrases } from '@tests/support/simulators/spokenPhrases';
+import { completeLevels } from '@tests/support/storedLevels';
 import { createTestDevice } from '@tests/support/testDevice';
 
 /** Longer than any level. */
-const LEVEL_TIMEOUT_MS = 255_000;
+const MAX_LEVEL_DURATION_MS = 255_000;
 
 async function openAfterLevels(levelCount: number, url: string, isPro = true) {
   const device = await createTestDevice({ isPro });
-  completeLevels(device, levelCount);
+  completeLevels(device.database, levelCount);
   return launchApp(device, url);
 }
 
@@ -73,9 +69,9 @@ test('a level introduces its technique before the first bell', async () => {
   const launched = await openAfterLevels(0, '/levels/1');
 
   await launched.app.press('Start level');
-  await skipTime(launched, READY_MS);
+  await launched.app.advanceTimeBatched(READY_MS);
 
-  expect(listPhrases(launched)).toEqual([expect.stringMatching(/^Level one\. The jab\./)]);
+  expect(listPhrases(launched.phone)).toEqual([expect.stringMatching(/^Level one\. The jab\./)]);
   expect(launched.phone.utterances[0].endMs).toBeLessThan(launched.phone.sounds[0].timeMs);
 });
 
@@ -83,7 +79,7 @@ test('Summary of level 10 says that the path is finished', async () => {
   const launched = await openAfterLevels(9, '/levels/10');
 
   await launched.app.press('Start level');
-  await skipTime(launched, LEVEL_TIMEOUT_MS);
+  await launched.app.advanceTimeBatched(MAX_LEVEL_DURATION_MS);
 
   expect(screen.getByText('You have finished the whole path')).toBeOnTheScreen();
 });
@@ -92,7 +88,7 @@ test('Summary of a replay names no unlock', async () => {
   const launched = await openAfterLevels(1, '/levels/1');
 
   await launched.app.press('Replay level');
-  await skipTime(launched, LEVEL_TIMEOUT_MS);
+  await launched.app.advanceTimeBatched(MAX_LEVEL_DURATION_MS);
 
   expect(screen.getByRole('heading', { name: 'Session complete' })).toBeOnTheScreen();
   expect(screen.queryByText('Level 1 complete')).toBeNull();
@@ -101,7 +97,7 @@ test('Summary of a replay names no unlock', async () => {
 test('Save leads to Home after a level that was started from the Path tab', async () => {
   const launched = await openAfterLevels(0, '/path');
   await launched.app.press('Start level');
-  await skipTime(launched, READY_MS + 1000);
+  await launched.app.advanceTimeBatched(READY_MS + 1000);
   await launched.app.press('Stop');
   await launched.app.press('End session');
 

@@ -1,8 +1,8 @@
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { buildTimeline } from '@/shared/ui/figure/timeline';
-import { listSpokenPhrases } from '@tests/support/proActions';
 import { getControl, queryControl, renderApp, screen } from '@tests/support/renderApp';
+import { listDistinctPhrases, listPhrases } from '@tests/support/simulators/spokenPhrases';
 import { createTestDevice } from '@tests/support/testDevice';
 
 // Reanimated reads the system setting once, at import. Under the router's testing library both
@@ -88,7 +88,7 @@ describe('a detail screen', () => {
 
     await app.press('Hear it');
 
-    expect(listSpokenPhrases(device)).toEqual([phrase]);
+    expect(listDistinctPhrases(device.phone)).toEqual([phrase]);
   });
 
   test.each([
@@ -101,7 +101,7 @@ describe('a detail screen', () => {
     await app.press('Drill this');
     await app.advanceTime(25_000);
 
-    expect(device.phone.utterances.map(({ text }) => text)).toEqual([phrase, phrase, phrase]);
+    expect(listPhrases(device.phone)).toEqual([phrase, phrase, phrase]);
   });
 
   test('links a technique to its combinations', async () => {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { BackHandler, Platform } from 'react-native';
 
 import { showToast } from '@/shared/ui';
@@ -28,8 +27,7 @@ test('Close dismisses a sheet', async () => {
 test('a link that changes the screen dismisses its sheet', async () => {
   const app = await openBellSheet();
 
-  await act(() => router.navigate('/achievements'));
-  await app.settle();
+  await app.openLink('/achievements');
 
   expect(queryControl('Gong', 'radio')).toBeNull();
 });

@@ -1,11 +1,11 @@
+import { expirePro, grantPro } from '@tests/support/billingActions';
 import {
   insertCombination,
   insertGroup,
   insertStyle,
   readCustomRecords,
 } from '@tests/support/customRecords';
-import { expirePro, grantPro } from '@tests/support/proActions';
-import { getControl, queryControl, renderApp, screen } from '@tests/support/renderApp';
+import { getControl, launchApp, queryControl, screen } from '@tests/support/renderApp';
 import { createTestDevice } from '@tests/support/testDevice';
 
 async function renderWithCustomRecords(url: string, isPro: boolean) {
@@ -13,10 +13,10 @@ async function renderWithCustomRecords(url: string, isPro: boolean) {
   insertGroup(device.database);
   insertCombination(device.database);
   insertStyle(device.database);
-  return { device, app: await renderApp(device, url) };
+  return launchApp(device, url);
 }
 
-test('every custom record is still stored after Pro lapses', async () => {
+test('every custom record is still stored after Pro expires', async () => {
   const { device, app } = await renderWithCustomRecords('/', true);
 
   await expirePro(app, device);
@@ -33,7 +33,7 @@ test.each([
   ['/styles', 'Fight camp'],
   ['/setup', 'Fight camp'],
   ['/techniques/jab', 'Guard breaker'],
-])('on %s, "%s" is locked after Pro lapses and returns with Pro', async (url, name) => {
+])('on %s, "%s" is locked after Pro expires and returns with Pro', async (url, name) => {
   const { device, app } = await renderWithCustomRecords(url, true);
 
   await expirePro(app, device);
@@ -43,7 +43,7 @@ test.each([
   expect(screen.getByLabelText(new RegExp(`^${name}`))).not.toHaveAccessibleName(/locked$/);
 });
 
-test('an own combination is locked in the Library after Pro lapses and returns with Pro', async () => {
+test('a custom combination is locked in the Library after Pro expires and returns with Pro', async () => {
   const { device, app } = await renderWithCustomRecords('/library', true);
   await app.press('Show: Combinations', 'radio');
   await app.typeText('Search', 'finisher');
@@ -97,7 +97,7 @@ test('a purchase from a locked link opens the content in place', async () => {
   expect(queryControl('Drill this')).toBeOnTheScreen();
 });
 
-test('Save in an editor that was open when Pro lapsed opens the Paywall and stores nothing', async () => {
+test('Save in an editor that was open when Pro expired opens the Paywall and stores nothing', async () => {
   const { device, app } = await renderWithCustomRecords('/styles/edit?styleId=fight-camp', true);
   await app.typeText('Style name', 'Renamed');
 
@@ -108,7 +108,7 @@ test('Save in an editor that was open when Pro lapsed opens the Paywall and stor
   expect(readCustomRecords(device.database).styles).toMatchObject([{ name: 'Fight camp' }]);
 });
 
-test('an edit survives a lapse and a new purchase', async () => {
+test('an edit survives an expiry and a new purchase', async () => {
   const { device, app } = await renderWithCustomRecords('/styles/edit?styleId=fight-camp', true);
   await app.typeText('Style name', 'Renamed');
   await expirePro(app, device);

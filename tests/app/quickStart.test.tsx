@@ -1,13 +1,7 @@
 import { insertSessions, readAllSessions } from '@/features/history';
 import { readLastConfig, type SessionConfig } from '@/features/session-setup';
-import { screen } from '@tests/support/renderApp';
-import {
-  createConfiguredDevice,
-  launchApp,
-  READY_MS,
-  SHORT_CONFIG,
-  skipTime,
-} from '@tests/support/sessionFlows';
+import { launchApp, screen } from '@tests/support/renderApp';
+import { createConfiguredDevice, READY_MS, SHORT_CONFIG } from '@tests/support/sessionFlows';
 import { createSession } from '@tests/support/storedSessions';
 
 const LOCKED_CHANGES = { styleIds: ['muay_khao'], calisthenics: true };
@@ -31,7 +25,7 @@ test('Quick Start runs the last used setup in one tap', async () => {
   const launched = await openHome({ mode: 'bag' });
 
   await launched.app.press('Quick Start');
-  await skipTime(launched, READY_MS + 30_000);
+  await launched.app.advanceTimeBatched(READY_MS + 30_000);
 
   expect(readAllSessions(launched.database).at(-1)).toMatchObject({
     status: 'completed',
@@ -53,7 +47,7 @@ test('Quick Start runs without what is locked, and keeps the stored setup', asyn
   const launched = await openHome(LOCKED_CHANGES);
 
   await launched.app.press('Quick Start');
-  await skipTime(launched, READY_MS + 30_000);
+  await launched.app.advanceTimeBatched(READY_MS + 30_000);
 
   expect(readAllSessions(launched.database).at(-1)?.config).toEqual(SHORT_CONFIG);
   expect(readLastConfig(launched.database)).toMatchObject(LOCKED_CHANGES);

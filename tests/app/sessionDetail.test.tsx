@@ -1,7 +1,7 @@
 import { insertSessions, readAllSessions } from '@/features/history';
 import { DEFAULT_SESSION_CONFIG } from '@/features/session-setup';
-import { querySessionRow } from '@tests/support/historyActions';
-import { fireEvent, renderApp, screen } from '@tests/support/renderApp';
+import { pressSessionRow } from '@tests/support/historyRows';
+import { renderApp, screen } from '@tests/support/renderApp';
 import { createSession } from '@tests/support/storedSessions';
 import { setDiskFull } from '@tests/support/testDatabase';
 import { createTestDevice } from '@tests/support/testDevice';
@@ -14,12 +14,11 @@ async function openSessionDetail() {
     createSession('2027-01-13', { config: CONFIG, roundsCompleted: 1, workSec: 30 }),
   ]);
   const app = await renderApp(device, '/history');
-  await fireEvent.press(querySessionRow('Wed 13 Jan'));
-  await app.settle();
+  await pressSessionRow(app, 'Wed 13 Jan');
   return { app, database: device.database };
 }
 
-test('the detail screen shows the figures', async () => {
+test('the detail screen shows the rounds, the work time and the callout count', async () => {
   await openSessionDetail();
 
   for (const label of ['1/1 rounds', '0:30 work time', '60 callouts'])
@@ -32,8 +31,7 @@ test('a saved note and effort are shown when the session is opened again', async
   await app.press('Effort 4 of 5', 'radio');
 
   await app.press('Save');
-  await fireEvent.press(querySessionRow('Wed 13 Jan'));
-  await app.settle();
+  await pressSessionRow(app, 'Wed 13 Jan');
 
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('ดีมาก 🥊');
   expect(screen.getByRole('radio', { name: 'Effort 4 of 5' })).toBeChecked();

@@ -1,22 +1,16 @@
 import { readAllSessions } from '@/features/history';
-import { getControl, queryControl, screen } from '@tests/support/renderApp';
-import {
-  launchApp,
-  navigateBack,
-  READY_MS,
-  skipTime,
-  startSession,
-} from '@tests/support/sessionFlows';
+import { getControl, launchApp, queryControl, screen } from '@tests/support/renderApp';
+import { READY_MS, startSession } from '@tests/support/sessionFlows';
 import { createTestDevice } from '@tests/support/testDevice';
 
-async function trainFor(workSec: number) {
+async function runSessionFor(workSec: number) {
   const launched = await startSession({ roundSec: 90 });
-  await skipTime(launched, READY_MS + workSec * 1000);
+  await launched.app.advanceTimeBatched(READY_MS + workSec * 1000);
   return launched;
 }
 
 async function openSummary() {
-  const launched = await trainFor(3);
+  const launched = await runSessionFor(3);
   await launched.app.press('Stop');
   await launched.app.press('End session');
   return launched;
@@ -24,21 +18,21 @@ async function openSummary() {
 
 describe('"End session?"', () => {
   test('Stop pauses and asks, and Keep training continues from the same second', async () => {
-    const launched = await trainFor(5);
+    const launched = await runSessionFor(5);
 
     await launched.app.press('Stop');
-    await skipTime(launched, 5000);
+    await launched.app.advanceTimeBatched(5000);
     expect(screen.getByRole('heading', { name: 'End session?' })).toBeOnTheScreen();
     await launched.app.press('Keep training');
-    await skipTime(launched, 1000);
+    await launched.app.advanceTimeBatched(1000);
 
     expect(screen.getByRole('timer')).toHaveTextContent('1:24');
   });
 
-  test('Back pauses and asks, and closing the question leaves the session paused', async () => {
-    const { app } = await trainFor(5);
+  test('Back pauses and asks, and closing the confirmation leaves the session paused', async () => {
+    const { app } = await runSessionFor(5);
 
-    await navigateBack(app);
+    await app.navigateBack();
     expect(screen.getByRole('heading', { name: 'End session?' })).toBeOnTheScreen();
     await app.press('Close');
 
@@ -56,7 +50,7 @@ describe('"End session?"', () => {
   });
 
   test('Discard at 59 s goes back and leaves nothing for the next launch', async () => {
-    const { app, device } = await trainFor(59);
+    const { app, device } = await runSessionFor(59);
 
     await app.press('Stop');
     await app.press('Discard');
@@ -68,22 +62,38 @@ describe('"End session?"', () => {
   });
 
   test('Discard is not offered at 60 s', async () => {
-    const { app } = await trainFor(60);
+    const { app } = await runSessionFor(60);
 
     await app.press('Stop');
 
     expect(screen.getByText('Your 1:00 of work will be saved.')).toBeOnTheScreen();
     expect(queryControl('Discard')).toBeNull();
   });
+});
 
-  test('ending in Ready stores nothing, releases everything and goes back', async () => {
-    const { app, database, phone, exitSessionMode } = await startSession();
+describe('ending in Ready', () => {
+  async function endSessionInReady() {
+    const launched = await startSession();
+    await launched.app.press('Stop');
+    await launched.app.press('End session');
+    return launched;
+  }
 
-    await app.press('Stop');
-    await app.press('End session');
+  test('returns to Setup', async () => {
+    const { app } = await endSessionInReady();
 
     expect(app.getPathname()).toBe('/setup');
+  });
+
+  test('stores nothing', async () => {
+    const { database } = await endSessionInReady();
+
     expect(readAllSessions(database)).toEqual([]);
+  });
+
+  test('releases the audio players and the display', async () => {
+    const { phone, exitSessionMode } = await endSessionInReady();
+
     expect(phone.getUnreleasedPlayerCount()).toBe(0);
     expect(exitSessionMode).toHaveBeenCalledTimes(1);
   });
@@ -93,7 +103,7 @@ describe('Summary', () => {
   test('shows a new achievement', async () => {
     const launched = await startSession({ roundSec: 60 });
 
-    await skipTime(launched, READY_MS + 60_000);
+    await launched.app.advanceTimeBatched(READY_MS + 60_000);
 
     expect(screen.getByText('New achievement')).toBeOnTheScreen();
   });
@@ -123,7 +133,7 @@ describe('Summary', () => {
   test('leaving without Save keeps the session', async () => {
     const { app, database } = await openSummary();
 
-    await navigateBack(app);
+    await app.navigateBack();
 
     expect(app.getPathname()).toBe('/setup');
     expect(readAllSessions(database)).toMatchObject([{ workSec: 3, effort: null, note: '' }]);
@@ -133,7 +143,7 @@ describe('Summary', () => {
     const { app } = await openSummary();
     await app.typeText('Note', 'Kept my guard up');
 
-    await navigateBack(app);
+    await app.navigateBack();
 
     expect(screen.getByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen();
   });

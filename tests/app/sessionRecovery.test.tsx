@@ -1,7 +1,7 @@
 import { readAllSessions } from '@/features/history';
 import * as textFit from '@/features/live-session/domain/textFit';
-import { screen } from '@tests/support/renderApp';
-import { launchApp, READY_MS, skipTime, startSession } from '@tests/support/sessionFlows';
+import { launchApp, screen } from '@tests/support/renderApp';
+import { READY_MS, startSession } from '@tests/support/sessionFlows';
 import { getSoundTimes } from '@tests/support/simulators/soundTimes';
 import { setDiskFull } from '@tests/support/testDatabase';
 import { createTestDevice } from '@tests/support/testDevice';
@@ -11,7 +11,7 @@ const RECOVERY_MESSAGE = 'Your last session was cut short. 0:10 of work is saved
 describe('after a kill', () => {
   async function killDuringRound() {
     const launched = await startSession();
-    await skipTime(launched, READY_MS + 12_000);
+    await launched.app.advanceTimeBatched(READY_MS + 12_000);
     await launched.app.kill();
     return launched.device;
   }
@@ -49,16 +49,21 @@ describe('after a kill', () => {
 describe('when the disk fills during a session', () => {
   async function completeOnFullDisk() {
     const launched = await startSession();
-    await skipTime(launched, READY_MS + 12_000);
+    await launched.app.advanceTimeBatched(READY_MS + 12_000);
     setDiskFull(launched.database, true);
-    await skipTime(launched, 18_000);
+    await launched.app.advanceTimeBatched(18_000);
     return launched;
   }
 
-  test('the bells continue, and the end says that the session is not saved', async () => {
+  test('the bells continue', async () => {
     const { phone } = await completeOnFullDisk();
 
     expect(getSoundTimes(phone, 'bell')).toEqual([10_000, 40_000]);
+  });
+
+  test('the final screen reports that the session is not saved', async () => {
+    await completeOnFullDisk();
+
     expect(screen.getByText("Your session isn't saved yet")).toBeOnTheScreen();
   });
 
@@ -99,22 +104,32 @@ describe('when the disk fills during a session', () => {
 describe('a render error during a session', () => {
   async function failRender() {
     const launched = await startSession();
-    await skipTime(launched, READY_MS + 12_000);
+    await launched.app.advanceTimeBatched(READY_MS + 12_000);
     // React logs every error that a boundary catches.
     jest.mocked(console.error).mockImplementation(() => {});
     const fitClockFontSize = jest.spyOn(textFit, 'fitClockFontSize').mockImplementation(() => {
       throw new Error('fitClockFontSize failed');
     });
-    await skipTime(launched, 1000);
+    await launched.app.advanceTimeBatched(1000);
     fitClockFontSize.mockRestore();
     return launched;
   }
 
-  test('shows the recovery screen, stores the work and releases the audio', async () => {
-    const { database, phone } = await failRender();
+  test('shows the recovery screen', async () => {
+    await failRender();
 
     expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  });
+
+  test('stores the work', async () => {
+    const { database } = await failRender();
+
     expect(readAllSessions(database)).toMatchObject([{ status: 'stopped', workSec: 13 }]);
+  });
+
+  test('releases the audio players', async () => {
+    const { phone } = await failRender();
+
     expect(phone.getUnreleasedPlayerCount()).toBe(0);
   });
 

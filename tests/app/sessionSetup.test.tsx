@@ -1,13 +1,8 @@
-import { saveCustomStyle } from '@/features/catalog';
 import { readLastConfig, readPresets, savePreset } from '@/features/session-setup';
-import { CREATED_AT, createCustomStyle, createSchedule } from '@tests/support/planBuilder';
-import { fireEvent, getControl, screen } from '@tests/support/renderApp';
-import {
-  createConfiguredDevice,
-  launchApp,
-  openSetup,
-  SHORT_CONFIG,
-} from '@tests/support/sessionFlows';
+import { CREATED_AT, insertStyle } from '@tests/support/customRecords';
+import { createRoundSchedule } from '@tests/support/planBuilder';
+import { fireEvent, getControl, launchApp, screen } from '@tests/support/renderApp';
+import { createConfiguredDevice, openSetup, SHORT_CONFIG } from '@tests/support/sessionFlows';
 import { setDiskFull } from '@tests/support/testDatabase';
 import { createTestDevice } from '@tests/support/testDevice';
 
@@ -47,10 +42,10 @@ test('Setup says that calisthenics need a rest', async () => {
 
 test('an empty style cannot be selected, and opens its editor', async () => {
   const device = await createTestDevice({ isPro: true });
-  saveCustomStyle(device.database, createCustomStyle([]));
+  insertStyle(device.database, { entries: [] });
   const { app } = await launchApp(device, '/setup');
 
-  await app.press('Style custom (empty)');
+  await app.press('Fight camp (empty)');
 
   expect(app.getPathname()).toBe('/styles/edit');
 });
@@ -107,7 +102,7 @@ describe('presets', () => {
     expect(readLastConfig(database)).toMatchObject({ mode: 'pads', rounds, roundSec, restSec });
   });
 
-  test("the user's own fills in the whole setup", async () => {
+  test('a custom preset fills in the whole setup', async () => {
     const { app } = await openWithPreset('/setup');
 
     await app.press('Tuesday', 'radio');
@@ -175,7 +170,7 @@ describe('the round schedule', () => {
   });
 
   test('assigns a style to a round', async () => {
-    const roundSchedule = createSchedule({ stylePerRound: true });
+    const roundSchedule = createRoundSchedule({ stylePerRound: true });
     const { app } = await openSetup(
       { styleIds: ['beginner', 'boxing'], roundSchedule },
       { isPro: true },

@@ -1,22 +1,19 @@
 import { Platform } from 'react-native';
 
-import { saveCustomStyle, type CustomStyle } from '@/features/catalog';
 import { updatePreferences } from '@/features/preferences';
 import { DEFAULT_SESSION_CONFIG, saveLastConfig } from '@/features/session-setup';
-import { getControl, renderApp, screen, type RenderedApp } from '@tests/support/renderApp';
+import { createStyleEntry, insertStyle } from '@tests/support/customRecords';
+import {
+  getControl,
+  launchApp,
+  renderApp,
+  screen,
+  type RenderedApp,
+} from '@tests/support/renderApp';
 import { createTestDevice, type TestDeviceOptions } from '@tests/support/testDevice';
 
-const LEAD_HOOK_STYLE: CustomStyle = {
-  id: 'lead-hook-style',
-  name: 'Lead hook only',
-  entries: [{ refType: 'technique', refId: 'lead_hook', weight: 3, groupId: null }],
-  createdAt: '2027-01-01T00:00:00.000Z',
-  updatedAt: '2027-01-01T00:00:00.000Z',
-};
-
 async function openSettings(options?: TestDeviceOptions) {
-  const device = await createTestDevice(options);
-  return { ...device, device, app: await renderApp(device, '/settings') };
+  return launchApp(await createTestDevice(options), '/settings');
 }
 
 async function selectOption(app: RenderedApp, rowTitle: string, optionTitle: string) {
@@ -31,8 +28,11 @@ describe('after a restart, the next session uses the stored', () => {
     await changeSettings(firstApp);
     await firstApp.kill();
 
-    saveCustomStyle(device.database, LEAD_HOOK_STYLE);
-    saveLastConfig(device.database, { ...DEFAULT_SESSION_CONFIG, styleIds: [LEAD_HOOK_STYLE.id] });
+    insertStyle(device.database, {
+      id: 'custom',
+      entries: [createStyleEntry('technique', 'lead_hook')],
+    });
+    saveLastConfig(device.database, { ...DEFAULT_SESSION_CONFIG, styleIds: ['custom'] });
     const app = await renderApp(device, '/setup');
     const startMs = phone.getTimeMs();
     const previewCounts = { sounds: phone.sounds.length, utterances: phone.utterances.length };

@@ -1,13 +1,11 @@
 import { readAllSessions } from '@/features/history';
-import { runSingleRound } from '@tests/support/historyActions';
 import { act, renderApp, screen, type RenderedApp } from '@tests/support/renderApp';
+import { runSingleRound } from '@tests/support/sessionFlows';
 import { insertDailySessions } from '@tests/support/storedSessions';
 import { createTestDevice } from '@tests/support/testDevice';
-import { restoreTimeZone, setTimeZone } from '@tests/support/timeZone';
+import { setTimeZone } from '@tests/support/timeZone';
 
 const HOUR_MS = 3_600_000;
-
-afterEach(restoreTimeZone);
 
 /** Opens Home at `now`, after sessions on the three days that end at `lastDate`. */
 async function openHome(now: string, lastDate: string) {

@@ -1,5 +1,4 @@
 import { insertGroup, insertStyle, readCustomRecords } from '@tests/support/customRecords';
-import { openLink, pressTwice } from '@tests/support/proActions';
 import { getControl, queryControl, renderApp, screen } from '@tests/support/renderApp';
 import { setDiskFull } from '@tests/support/testDatabase';
 import { createTestDevice } from '@tests/support/testDevice';
@@ -51,7 +50,7 @@ test('a saved style appears in Setup', async () => {
   const { app } = await fillNewStyle('Sparring');
 
   await app.press('Save');
-  await openLink(app, '/setup');
+  await app.openLink('/setup');
 
   expect(queryControl('Sparring', 'checkbox')).toBeOnTheScreen();
 });
@@ -59,7 +58,7 @@ test('a saved style appears in Setup', async () => {
 test('a double tap on Save stores one style and goes back one screen', async () => {
   const { app, readStyles } = await fillNewStyle('Sparring');
 
-  await pressTwice(app, 'Save');
+  await app.pressTwice('Save');
 
   expect(readStyles()).toHaveLength(2);
   expect(app.getPathname()).toBe('/styles');
@@ -112,7 +111,7 @@ test('a failed save keeps the form, and Retry stores it', async () => {
   expect(readStyles()).toHaveLength(2);
 });
 
-test('a deleted style leaves the list', async () => {
+test('a deleted style is removed from the list', async () => {
   const { app } = await openEditor('Fight camp');
 
   await app.press('Delete style');
@@ -174,7 +173,7 @@ test('"Keep editing" keeps the picks, and the next Back asks again', async () =>
 test('a link to a style opens that style while another is being edited', async () => {
   const { app } = await fillNewStyle('Sparring');
 
-  await openLink(app, '/styles/edit?styleId=fight-camp');
+  await app.openLink('/styles/edit?styleId=fight-camp');
 
   expect(screen.getByLabelText('Style name')).toHaveDisplayValue('Fight camp');
 });

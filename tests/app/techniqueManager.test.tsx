@@ -5,8 +5,8 @@ import {
   LIBRARY_JAB_ENTRY,
   readCustomRecords,
 } from '@tests/support/customRecords';
-import { listSpokenPhrases, openLink, pressTwice } from '@tests/support/proActions';
 import { getControl, queryControl, renderApp, screen } from '@tests/support/renderApp';
+import { listDistinctPhrases } from '@tests/support/simulators/spokenPhrases';
 import { createTestDevice } from '@tests/support/testDevice';
 
 const DUPLICATE_NAME_MESSAGE = 'Another technique in this group has that name.';
@@ -32,12 +32,12 @@ test('a built-in group has no field, Save or Delete', async () => {
 test('a double tap on Duplicate stores one copy', async () => {
   const { app, readGroups } = await openGroup('Number codes');
 
-  await pressTwice(app, 'Duplicate');
+  await app.pressTwice('Duplicate');
 
   expect(readGroups().map(({ name }) => name)).toEqual(['Gym words', 'Number codes copy']);
 });
 
-test('duplicating an own group opens the copy', async () => {
+test('duplicating a custom group opens the copy', async () => {
   const { app } = await openGroup('Gym words');
 
   await app.press('Duplicate');
@@ -62,7 +62,7 @@ test('the preview speaks the name as typed', async () => {
   await app.typeText('Cross', 'Bang');
   await app.press('Hear Cross');
 
-  expect(listSpokenPhrases(device)).toEqual(['Bang']);
+  expect(listDistinctPhrases(device.phone)).toEqual(['Bang']);
 });
 
 test.each([
@@ -109,7 +109,7 @@ test('Back asks before it discards a renamed technique', async () => {
   expect(readGroups()).toMatchObject([{ techniqueNames: { jab: 'Sting' } }]);
 });
 
-test('Back asks nothing after an edit is typed back', async () => {
+test('Back asks nothing after an edit is reverted', async () => {
   const { app } = await openGroup('Gym words');
   await app.typeText('Jab', 'Poke');
   await app.typeText('Jab', 'Sting');
@@ -152,7 +152,7 @@ test('an edit made after building a style is stored too', async () => {
   expect(readGroups()).toMatchObject([{ techniqueNames: { overhand: 'Hammer', cross: 'Bang' } }]);
 });
 
-test('the delete question names the styles affected', async () => {
+test('the delete confirmation names the styles affected', async () => {
   const { app } = await openGroup('Gym words');
 
   await app.press('Delete group');
@@ -164,7 +164,7 @@ test('the delete question names the styles affected', async () => {
   ).toBeOnTheScreen();
 });
 
-test('Cancel in the delete question keeps the group', async () => {
+test('Cancel in the delete confirmation keeps the group', async () => {
   const { app, readGroups } = await openGroup('Gym words');
 
   await app.press('Delete group');
@@ -173,7 +173,7 @@ test('Cancel in the delete question keeps the group', async () => {
   expect(readGroups()).toHaveLength(1);
 });
 
-test('deleting an edited group returns to the list with no discard question', async () => {
+test('deleting an edited group returns to the list with no discard confirmation', async () => {
   const { app } = await openGroup('Gym words');
   await app.typeText('Jab', 'Poke');
 
@@ -187,7 +187,7 @@ test('a style emptied by the delete is disabled in Setup until it is edited', as
   const { app } = await openGroup('Gym words');
   await app.press('Delete group');
   await app.press('Delete');
-  await openLink(app, '/setup');
+  await app.openLink('/setup');
   expect(queryControl('Old gym', 'checkbox')).toBeNull();
 
   await app.press('Old gym (empty), edit');

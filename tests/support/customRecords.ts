@@ -12,26 +12,20 @@ import {
 } from '@/features/catalog';
 import type { AppDatabase } from '@/infrastructure/database/appDatabase';
 
-const CREATED_AT = '2027-01-01T00:00:00.000Z';
+export const CREATED_AT = '2027-01-01T00:00:00.000Z';
 
-export const LIBRARY_JAB_ENTRY: StyleEntry = {
-  refType: 'technique',
-  refId: 'jab',
-  weight: 3,
-  groupId: null,
-};
-export const GROUP_CROSS_ENTRY: StyleEntry = {
-  refType: 'technique',
-  refId: 'cross',
-  weight: 3,
-  groupId: 'gym-group',
-};
-export const FINISHER_ENTRY: StyleEntry = {
-  refType: 'combination',
-  refId: 'finisher',
-  weight: 3,
-  groupId: null,
-};
+/** By default, a pick from the Library with a weight of 3. */
+export function createStyleEntry(
+  refType: StyleEntry['refType'],
+  refId: string,
+  overrides: Partial<StyleEntry> = {},
+): StyleEntry {
+  return { refType, refId, weight: 3, groupId: null, ...overrides };
+}
+
+export const LIBRARY_JAB_ENTRY = createStyleEntry('technique', 'jab');
+export const GROUP_CROSS_ENTRY = createStyleEntry('technique', 'cross', { groupId: 'gym-group' });
+export const FINISHER_ENTRY = createStyleEntry('combination', 'finisher');
 
 /** Stores the group "Gym words", which calls the jab "Sting". */
 export function insertGroup(database: AppDatabase, overrides: Partial<CustomGroup> = {}) {

@@ -10,7 +10,7 @@ import type { UtteranceOutcome } from '@/infrastructure/speech/speechService';
 
 import { createRandomSequence } from './randomSequence';
 
-export type EngineDriverOptions = {
+type EngineDriverOptions = {
   seed?: number;
   tickIntervalMs?: number;
   /** The time after which each utterance reports `outcome`. `Infinity` never reports it. */

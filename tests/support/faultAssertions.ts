@@ -24,7 +24,7 @@ export function computeWorkSec(scenario: FaultScenario, { snapshotAtKill }: Faul
 }
 
 /**
- * Asserts that no bell was doubled or lost, that no utterance was requested during another, that
+ * Asserts that no bell was duplicated or missing, that no utterance was requested during another, that
  * nothing sounded while the session was paused, and that every player was released.
  */
 export function assertAudioInvariants(
@@ -34,7 +34,7 @@ export function assertAudioInvariants(
 ): void {
   const { sounds, utterances } = phone;
 
-  // A resumed entry is the remainder of a bell that a call cut, not a second bell.
+  // A resumed entry is the remainder of a bell that a call interrupted, not a second bell.
   const bells = sounds.filter(({ name, isResumed }) => name === 'bell' && !isResumed);
   expect(bells).toHaveLength(computeBellCount(scenario, run.snapshotAtKill));
 

@@ -61,15 +61,15 @@ function createControls(liveSession: LiveSession): SessionControls {
 
 function assertStoredOnce(scenario: FaultScenario, run: FaultRun, database: AppDatabase): void {
   const sessions = readAllSessions(database);
-  const wasCutShort = run.snapshotAtKill !== null;
+  const wasKilledBeforeEnd = run.snapshotAtKill !== null;
   const expectedStatuses =
-    run.snapshotAtKill?.phase === 'ready' ? [] : [wasCutShort ? 'stopped' : 'completed'];
+    run.snapshotAtKill?.phase === 'ready' ? [] : [wasKilledBeforeEnd ? 'stopped' : 'completed'];
   expect(sessions.map(({ status }) => status)).toEqual(expectedStatuses);
   expect(readCheckpoints(database)).toEqual([]);
 
   const lostWorkSec = computeWorkSec(scenario, run) - (sessions[0]?.workSec ?? 0);
   expect(lostWorkSec).toBeGreaterThanOrEqual(0);
-  expect(lostWorkSec).toBeLessThanOrEqual(wasCutShort ? MAX_LOST_WORK_SEC : 0);
+  expect(lostWorkSec).toBeLessThanOrEqual(wasKilledBeforeEnd ? MAX_LOST_WORK_SEC : 0);
 }
 
 /**

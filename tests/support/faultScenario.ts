@@ -9,7 +9,7 @@ export type Fault =
   | { type: 'shiftWallClock'; offsetMs: number };
 
 /** `delayMs` counts from the previous step, or from the start of `ready`. */
-export type FaultStep = { delayMs: number; fault: Fault };
+type FaultStep = { delayMs: number; fault: Fault };
 
 export type FaultScenario = {
   roundCount: number;

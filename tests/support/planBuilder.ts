@@ -1,11 +1,4 @@
-import {
-  LEVELS,
-  readCatalog,
-  type Catalog,
-  type CustomStyle,
-  type EntryRef,
-  type StyleEntry,
-} from '@/features/catalog';
+import { LEVELS, readCatalog, type Catalog } from '@/features/catalog';
 import { preferencesSchema, type Preferences } from '@/features/preferences';
 import {
   buildSessionPlan,
@@ -19,9 +12,7 @@ import type { AppDatabase } from '@/infrastructure/database/appDatabase';
 
 import { createTestDatabase } from './testDatabase';
 
-export const CREATED_AT = '2027-01-01T12:00:00.000Z';
-
-export type PlanOptions = {
+type PlanContextOptions = {
   hasPro?: boolean;
   preferences?: Partial<Preferences>;
   reachedLevels?: number[];
@@ -30,23 +21,10 @@ export type PlanOptions = {
 /** Each config is `DEFAULT_SESSION_CONFIG` with `changes`. By default nothing is locked. */
 export type PlanBuilder = {
   catalog: Catalog;
-  buildResult(changes: Partial<SessionConfig>, options?: PlanOptions): PlanResult;
+  buildResult(changes: Partial<SessionConfig>, options?: PlanContextOptions): PlanResult;
   /** Throws when the config is refused. */
-  buildSession(changes: Partial<SessionConfig>, options?: PlanOptions): PlannedSession;
+  buildSession(changes: Partial<SessionConfig>, options?: PlanContextOptions): PlannedSession;
 };
-
-export function createCustomStyle(
-  entries: (EntryRef & Partial<StyleEntry>)[],
-  id = 'custom',
-): CustomStyle {
-  return {
-    id,
-    name: `Style ${id}`,
-    entries: entries.map((entry) => ({ weight: 3, groupId: null, ...entry })),
-    createdAt: CREATED_AT,
-    updatedAt: CREATED_AT,
-  };
-}
 
 /** Builds plans from the built-in content and the records that `saveCustomRecords` adds. */
 export async function createPlanBuilder(
@@ -88,7 +66,7 @@ export function listPoolPhrases(planned: PlannedSession, roundIndex = 0): string
   return listCallouts(planned, roundIndex).map(({ stepNames }) => stepNames.join(', '));
 }
 
-export function createSchedule(
+export function createRoundSchedule(
   changes: Partial<SessionConfig['roundSchedule']>,
 ): SessionConfig['roundSchedule'] {
   return { ...DEFAULT_SESSION_CONFIG.roundSchedule, ...changes };

@@ -1,6 +1,4 @@
-import type { createTestDatabase } from './testDatabase';
-
-type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;
+import type { TestDatabase } from './testDatabase';
 
 /** Records each statement that is prepared from now on, with the number of rows that it returns. */
 export function recordQueries({ connection }: TestDatabase) {

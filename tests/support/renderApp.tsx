@@ -1,3 +1,4 @@
+import { router, type Href } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { Profiler } from 'react';
 import { AppState } from 'react-native';
@@ -12,16 +13,16 @@ type Role = Parameters<typeof screen.getByRole>[0];
 const RENDER_STEP_MS = 1000;
 
 /** Matches a whole accessible name, or its first comma-separated parts. */
-function matchName(name: string): RegExp {
+function createNamePattern(name: string): RegExp {
   return new RegExp(`^${name.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}(,|$)`);
 }
 
 export function queryControl(name: string, role: Role = 'button') {
-  return screen.queryAllByRole(role, { name: matchName(name) })[0] ?? null;
+  return screen.queryAllByRole(role, { name: createNamePattern(name) })[0] ?? null;
 }
 
 export function getControl(name: string, role: Role = 'button') {
-  return screen.getAllByRole(role, { name: matchName(name) })[0];
+  return screen.getAllByRole(role, { name: createNamePattern(name) })[0];
 }
 
 /** Launches the real routes on `device`, at `url` as if from a link. */
@@ -61,14 +62,35 @@ export async function renderApp(device: TestDevice, url = '/', onCommit = () => 
   return {
     getPathname: () => rendered.getPathname(),
     advanceTime,
+    /** Advances the phone with one render at the end, which is faster than `advanceTime`. */
+    async advanceTimeBatched(durationMs: number) {
+      await act(() => device.phone.advanceTime(durationMs));
+      await settle();
+    },
     settle,
-
     async press(name: string, role?: Role) {
       // `fireEvent.press` would await a handler's promise, which stays pending while a sheet asks.
       await fireEvent(getControl(name, role), 'click');
       await settle();
     },
 
+    /** Presses twice before the first press has rendered a busy state. */
+    async pressTwice(name: string) {
+      const control = getControl(name);
+      await fireEvent.press(control);
+      await fireEvent.press(control);
+      await settle();
+    },
+    /** Opens `href` in the running app, as a link does. */
+    async openLink(href: Href) {
+      await act(async () => router.navigate(href));
+      await settle();
+    },
+    /** Dispatches the action that Android Back and the back gesture dispatch. */
+    async navigateBack() {
+      await act(async () => router.back());
+      await settle();
+    },
     async typeText(label: string, text: string) {
       await fireEvent.changeText(screen.getByLabelText(label), text);
       await settle();
@@ -94,5 +116,12 @@ export async function renderApp(device: TestDevice, url = '/', onCommit = () => 
 }
 
 export type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
+
+export type LaunchedApp = TestDevice & { app: RenderedApp; device: TestDevice };
+
+/** Calls `renderApp`, and returns the app together with `device` and its members. */
+export async function launchApp(device: TestDevice, url = '/'): Promise<LaunchedApp> {
+  return { ...device, device, app: await renderApp(device, url) };
+}
 
 export { act, fireEvent, screen };

@@ -13,7 +13,7 @@ import { createDeviceSpeech } from '@/infrastructure/speech/deviceSpeech';
 
 import { createRandomSequence } from './randomSequence';
 
-export type RunnerHarness = {
+type RunnerHarness = {
   runner: SessionRunner;
   snapshots: SessionSnapshot[];
   checkpoints: SessionProgress[];

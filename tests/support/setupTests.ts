@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import './simulators/installSimulators';
+import { setTimeZone } from './timeZone';
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -31,6 +32,12 @@ jest.mock('zustand', () => {
   };
 });
 
+// In the evening here the UTC date is a day ahead, so code that confuses the two dates fails.
+const DEFAULT_TIME_ZONE = 'America/Los_Angeles';
+
+// This call covers the dates that a test file creates at import.
+setTimeZone(DEFAULT_TIME_ZONE);
+
 // @gorhom/bottom-sheet causes these: it passes dependency arrays to Reanimated's hooks, and the
 // test renderer has no node handles.
 const LIBRARY_WARNINGS = [
@@ -41,6 +48,7 @@ const LIBRARY_WARNINGS = [
 let consoleMessages: string[];
 
 beforeEach(() => {
+  setTimeZone(DEFAULT_TIME_ZONE);
   jest.requireMock('zustand').resetAllStores();
   consoleMessages = [];
   for (const method of ['warn', 'error'] as const) {

@@ -11,13 +11,18 @@ const sqlJs = initSqlJs();
 
 /** Real SQLite with the real migrations and the built-in content. `fileBytes` is an existing file. */
 export async function createTestDatabase(fileBytes?: Uint8Array) {
-  const connection = new (await sqlJs).Database(fileBytes);
+  const { Database } = await sqlJs;
+  // sql.js names its file with Math.random, so two databases would share one under a fixed seed.
+  jest.spyOn(Math, 'random').mockRestore();
+  const connection = new Database(fileBytes);
   connection.run('PRAGMA foreign_keys = ON');
   const database = drizzle(connection, { casing: 'snake_case' });
   await migrate(database, migrations);
   seedCatalog(database);
   return Object.assign(database, { connection });
 }
+
+export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;
 
 /** While `isFull` is true every write throws, as on a full disk. */
 export function setDiskFull(database: AppDatabase, isFull: boolean) {

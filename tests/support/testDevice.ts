@@ -5,6 +5,7 @@ import { createDeviceSpeech } from '@/infrastructure/speech/deviceSpeech';
 
 import { createFakeBilling, createNewPurchase } from '../../dev/billing/fakeBilling';
 import { createPurchaseStore, type PurchaseStore } from '../../dev/billing/purchaseStore';
+import { createRandomSequence } from './randomSequence';
 import { createSimulatedPhone, type SimulatedPhoneOptions } from './simulators/simulatedPhone';
 import { createTestDatabase } from './testDatabase';
 
@@ -27,6 +28,8 @@ export async function createTestDevice({
   const database = await createTestDatabase();
   const phone = createSimulatedPhone(phoneOptions);
   jest.setSystemTime(now);
+  // A fixed seed makes callouts and restore codes repeatable.
+  jest.spyOn(Math, 'random').mockImplementation(createRandomSequence(1));
 
   const secureItems = new Map<string, string>();
   const openCheckout = jest.fn(async (): Promise<string | null> => 'name@example.com');

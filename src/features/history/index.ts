@@ -1,12 +1,11 @@
 export { SessionReviewFields } from './components/SessionReviewFields';
 export { SessionStats } from './components/SessionStats';
 export { buildHistoryCsv } from './domain/historyCsv';
-export { sessionSchema, type HistoryTotals, type Session } from './domain/session';
+export { sessionSchema, type Session } from './domain/session';
 export { computeBestStreakLength, computeStreakLength, MIN_STREAK_WORK_SEC } from './domain/streak';
 export { useSessionReviewForm } from './hooks/useSessionReviewForm';
 export {
   HISTORY_QUERY_KEY,
-  useHistoryTotals,
   useLastSession,
   useSession,
   useTrainingDates,

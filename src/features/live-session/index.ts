@@ -1,2 +1,1 @@
 export { recoverSessions } from './services/recoverSessions';
-export { storeSession } from './services/storeSession';

@@ -9,7 +9,7 @@ export {
 } from './domain/configText';
 export { describeExclusions } from './domain/exclusions';
 export { createDrillConfig, createLevelConfig } from './domain/guidedConfigs';
-export { BUILT_IN_PRESETS, presetSchema, type Preset } from './domain/presets';
+export { BUILT_IN_PRESETS, presetSchema } from './domain/presets';
 export { restrictConfig } from './domain/restrictConfig';
 export {
   computeTotalSec,

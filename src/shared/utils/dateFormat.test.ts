@@ -1,8 +1,6 @@
-import { restoreTimeZone, setTimeZone } from '@tests/support/timeZone';
+import { setTimeZone } from '@tests/support/timeZone';
 
 import { formatDate, formatRelativeDate } from './dateFormat';
-
-afterEach(restoreTimeZone);
 
 test('a local date keeps its day west of UTC', () => {
   setTimeZone('Pacific/Honolulu');

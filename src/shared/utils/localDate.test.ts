@@ -1,8 +1,6 @@
-import { restoreTimeZone, setTimeZone } from '@tests/support/timeZone';
+import { setTimeZone } from '@tests/support/timeZone';
 
 import { addDays, getWeekStart, toLocalDate } from './localDate';
-
-afterEach(restoreTimeZone);
 
 test.each([
   ['Pacific/Auckland', '2027-01-15'],

@@ -24,7 +24,7 @@ test('a record may keep its own name', () => {
   expect(schema.parse('Power')).toBe('Power');
 });
 
-test('a used name gets the first free number', () => {
+test('a used name gets the first unused number', () => {
   expect(findAvailableName('Power', new Set(['power', 'power 2']))).toBe('Power 3');
 });
 

@@ -1,4 +1,4 @@
-export type SimulatedClock = {
+type SimulatedClock = {
   /** Time since the phone was created. It never stops and never jumps. */
   getTimeMs(): number;
   /** Advances every clock and runs the JS timers that become due. */
@@ -7,9 +7,16 @@ export type SimulatedClock = {
   advanceWithoutTimers(durationMs: number, isAsleep: boolean): void;
 };
 
-/** Turns Jest's fake timers on, and adds the time that passes while JS timers are frozen. */
+let latestClockId = 0;
+
+/**
+ * Turns Jest's fake timers on, and adds the time that passes while JS timers are frozen. The timers
+ * are global, so every method of an earlier clock throws from then on.
+ */
 export function createSimulatedClock(): SimulatedClock {
   jest.useFakeTimers();
+  latestClockId += 1;
+  const clockId = latestClockId;
   let getTimerMs = () => 0;
   let timeOffsetMs = 0;
   let monotonicOffsetMs = 0;
@@ -20,6 +27,11 @@ export function createSimulatedClock(): SimulatedClock {
 
   /** Each `jest.useFakeTimers()` call, such as the one in `renderRouter`, starts a new clock at 0. */
   function attachToFakeTimers(): void {
+    if (clockId !== latestClockId) {
+      throw new Error(
+        'A simulated phone was used after createSimulatedPhone() replaced it. An earlier test may have timed out.',
+      );
+    }
     if (performance.now === getMonotonicMs) return;
     timeOffsetMs += getTimerMs();
     monotonicOffsetMs = 0;
@@ -35,6 +47,7 @@ export function createSimulatedClock(): SimulatedClock {
       return getTimerMs() + timeOffsetMs;
     },
     advanceWithTimers(durationMs) {
+      attachToFakeTimers();
       jest.advanceTimersByTime(durationMs);
     },
     advanceWithoutTimers(durationMs, isAsleep) {

@@ -128,3 +128,17 @@ test('a killed app receives no event and runs no timer', async () => {
   await phone.advanceTime(5000);
   expect(callback).not.toHaveBeenCalled();
 });
+
+test('a phone that a newer one has replaced throws', async () => {
+  createSimulatedPhone();
+
+  await expect(phone.advanceTime(1000)).rejects.toThrow('createSimulatedPhone() replaced it');
+});
+
+test('the use of a replaced phone does not advance the newer one', async () => {
+  const newerPhone = createSimulatedPhone();
+
+  await Promise.allSettled([phone.advanceTime(1000)]);
+
+  expect(newerPhone.getTimeMs()).toBe(0);
+});

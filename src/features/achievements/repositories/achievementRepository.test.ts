@@ -1,7 +1,7 @@
 import { insertSessions, type Session } from '@/features/history';
-import { completeLevel } from '@/features/level-path';
 import { DEFAULT_SESSION_CONFIG } from '@/features/session-setup';
 import type { AppDatabase } from '@/infrastructure/database/appDatabase';
+import { completeLevels } from '@tests/support/storedLevels';
 import { createSession, insertDailySessions } from '@tests/support/storedSessions';
 import { createTestDatabase } from '@tests/support/testDatabase';
 
@@ -31,10 +31,7 @@ const insertByUnit = {
   seconds: (count: number) => insertTotal('workSec', count, 12_000),
   callouts: (count: number) => insertTotal('calloutCount', count, 1000),
   days: (count: number) => insertDailySessions(database, TODAY, count),
-  levels(count: number) {
-    for (let level = 1; level <= count; level += 1)
-      completeLevel(database, { level, completedAt: NOW, bestSessionId: null });
-  },
+  levels: (count: number) => completeLevels(database, count),
 };
 
 function readAchievement(achievementId: string) {

@@ -7,7 +7,7 @@ function mergeNames(incomingNames: string[], localNames: string[]) {
   ).map(({ name }) => name);
 }
 
-test('a name that clashes in any letter case gets a number', () => {
+test('a name that conflicts in any letter case gets a number', () => {
   expect(mergeNames(['POWER'], ['Power'])).toEqual(['POWER 2']);
 });
 
@@ -15,7 +15,7 @@ test('the second of two equal incoming names gets a number', () => {
   expect(mergeNames(['Power', 'Power'], [])).toEqual(['Power', 'Power 2']);
 });
 
-test('a name with no clash stays when an earlier record is numbered', () => {
+test('a name with no conflict stays when an earlier record is numbered', () => {
   expect(mergeNames(['Power', 'Power 2'], ['Power'])).toEqual(['Power 3', 'Power 2']);
 });
 

@@ -66,7 +66,7 @@ test('export, then import into a new install, gives the same rows in every table
   );
 });
 
-test('a second import changes nothing, whatever the install held', async () => {
+test('a second import changes nothing, whatever the install contained', async () => {
   await fc.assert(
     fc.asyncProperty(userData, userData, async (sourceData, targetData) => {
       const source = await createInstall(sourceData);

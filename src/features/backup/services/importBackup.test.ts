@@ -1,7 +1,7 @@
 import { readLevels } from '@/features/level-path';
 import { createBackup } from '@tests/support/backupFixture';
 import { createSession } from '@tests/support/storedSessions';
-import { createTestDatabase } from '@tests/support/testDatabase';
+import { createTestDatabase, type TestDatabase } from '@tests/support/testDatabase';
 
 import type { Backup } from '../domain/backupFormat';
 import { exportBackup } from './exportBackup';
@@ -9,7 +9,7 @@ import { importBackup } from './importBackup';
 
 const LATER = '2027-01-10T10:00:00.000Z';
 
-let database: Awaited<ReturnType<typeof createTestDatabase>>;
+let database: TestDatabase;
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(createBackup().exportedAt) });
@@ -23,7 +23,7 @@ function mergeEditedBackup(editBackup: (backup: Backup) => unknown): Backup {
   return exportBackup(database);
 }
 
-test('for the same id the local record wins', () => {
+test('for the same id the local record takes precedence', () => {
   const merged = mergeEditedBackup((backup) => {
     backup.sessions[0].note = 'Edited';
     backup.groups[0].techniqueNames.jab = 'Edited';
@@ -123,7 +123,7 @@ test.each([
   ['combinations', ['Check and fire', 'Check and fire 2']],
   ['styles', ['Sparring prep', 'Sparring prep 2']],
   ['presets', ['Morning bag', 'Morning bag 2']],
-] as const)('a clashing name in %s gets a number', (kind, expectedNames) => {
+] as const)('a conflicting name in %s gets a number', (kind, expectedNames) => {
   const merged = mergeEditedBackup((backup) =>
     Object.assign(backup[kind][0], { id: 'new', createdAt: LATER }),
   );
@@ -140,7 +140,7 @@ test('the name of a built-in style gets a number', () => {
   expect(exportBackup(database).styles[0].name).toBe('Beginner 2');
 });
 
-test('a deleted session comes back', () => {
+test('a deleted session is restored', () => {
   importBackup(database, createBackup());
   database.connection.run("DELETE FROM sessions WHERE id = 'session-2'");
 
@@ -149,7 +149,7 @@ test('a deleted session comes back', () => {
   expect(exportBackup(database)).toEqual(createBackup());
 });
 
-test('a failure in the last write undoes the earlier writes', () => {
+test('a failure in the last write rolls back the earlier writes', () => {
   const dataBefore = exportBackup(database);
   database.connection.run(
     `CREATE TRIGGER fail_last_config BEFORE INSERT ON settings WHEN NEW.key = 'lastConfig'

@@ -26,7 +26,7 @@ test.each<[string, Partial<Entitlement>, string, boolean]>([
     false,
   ],
   ['a clock set back during a paid period', {}, '2026-01-01T00:00:00Z', true],
-])('%s', (_title, overrides, now, expected) => {
+])('%s (%j at %s) gives access %s', (_title, overrides, now, expected) => {
   expect(hasProAccess({ ...MONTHLY, ...overrides }, Date.parse(now))).toBe(expected);
 });
 

@@ -171,7 +171,7 @@ describe('refreshEntitlement', () => {
     expect(getHasPro()).toBe(false);
   });
 
-  test('a clock set back does not return Pro after a confirmed expiry', async () => {
+  test('a clock set back does not restore Pro after a confirmed expiry', async () => {
     await client.purchase('monthly');
     jest.setSystemTime(new Date('2027-01-23T00:00:00Z'));
     await client.refreshEntitlement();

@@ -1,3 +1,5 @@
+import { hasPoses } from '@/shared/ui/figure/motions';
+
 import combinations from './combinations.json';
 import fightingStyles from './fightingStyles.json';
 import levels from './levels.json';
@@ -93,6 +95,10 @@ describe('references', () => {
 
   test('every combination entry of a style refers to an existing combination', () => {
     expect(findMissing(getRefIds('combination'), getIds(combinations))).toEqual([]);
+  });
+
+  test('every technique has poses', () => {
+    expect(getIds(techniques).filter((id) => !hasPoses(id))).toEqual([]);
   });
 
   test('every combination is an entry of a style', () => {

@@ -7,7 +7,7 @@ import {
   LIBRARY_JAB_ENTRY,
   readCustomRecords,
 } from '@tests/support/customRecords';
-import { createTestDatabase } from '@tests/support/testDatabase';
+import { createTestDatabase, type TestDatabase } from '@tests/support/testDatabase';
 
 import { readCatalog } from './catalogRepository';
 import {
@@ -16,7 +16,7 @@ import {
   deleteCustomStyle,
 } from './customRecordRepository';
 
-let database: Awaited<ReturnType<typeof createTestDatabase>>;
+let database: TestDatabase;
 
 beforeEach(async () => {
   database = await createTestDatabase();
@@ -42,7 +42,7 @@ describe('names', () => {
     expect(() => insertGroup(database, { techniqueNames: { jab: name } })).toThrow(message);
   });
 
-  test('a rename leaves the standard name alone', () => {
+  test('a rename leaves the standard name unchanged', () => {
     insertGroup(database);
 
     expect(readCatalog(database).techniques.get('jab')?.name).toBe('Jab');

@@ -1,11 +1,11 @@
 import { explainQuery } from '@tests/support/queryLog';
 import { createSession, insertDailySessions } from '@tests/support/storedSessions';
-import { createTestDatabase } from '@tests/support/testDatabase';
+import { createTestDatabase, type TestDatabase } from '@tests/support/testDatabase';
 
 import { readDailyWork, readHistoryTotals, readTrainingDates } from './historyStatsRepository';
 import { insertSessions } from './sessionRepository';
 
-let database: Awaited<ReturnType<typeof createTestDatabase>>;
+let database: TestDatabase;
 
 beforeEach(async () => {
   database = await createTestDatabase();

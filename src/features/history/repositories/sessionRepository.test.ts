@@ -1,6 +1,6 @@
 import { explainQuery } from '@tests/support/queryLog';
 import { createSession, insertDailySessions } from '@tests/support/storedSessions';
-import { createTestDatabase } from '@tests/support/testDatabase';
+import { createTestDatabase, type TestDatabase } from '@tests/support/testDatabase';
 
 import {
   insertSessions,
@@ -12,7 +12,7 @@ import {
 
 const SESSION = createSession('2027-01-14');
 
-let database: Awaited<ReturnType<typeof createTestDatabase>>;
+let database: TestDatabase;
 
 beforeEach(async () => {
   database = await createTestDatabase();
@@ -24,7 +24,7 @@ test('inserting an id again keeps the stored session', () => {
   expect(readAllSessions(database)).toEqual([SESSION]);
 });
 
-test('a page holds the 30 newest sessions', () => {
+test('a page contains the 30 newest sessions', () => {
   insertDailySessions(database, '2027-01-31', 31);
 
   const dates = readSessionPage(database, null).map(({ localDate }) => localDate);

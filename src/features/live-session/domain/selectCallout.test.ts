@@ -36,7 +36,7 @@ test('a pool of one kind uses that kind, whatever the share', () => {
   expect(selectCallout(round, null, () => 0.9)).toBe(jabCross);
 });
 
-test('no-repeat outranks the combination share', () => {
+test('the no-repeat rule takes precedence over the combination share', () => {
   const pools = { techniquePool: [jab], combinationPool: [jabCross] };
   const round = createRound({ ...pools, combinationShare: 1 });
   expect(selectCallout(round, 'Jab+Cross', () => 0)).toBe(jab);

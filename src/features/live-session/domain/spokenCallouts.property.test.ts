@@ -3,7 +3,11 @@ import fc from 'fast-check';
 import { LEVELS } from '@/features/catalog';
 import type { SessionPlan } from '@/features/session-setup';
 import { EngineDriver } from '@tests/support/engineDriver';
-import { createPlanBuilder, createSchedule, type PlanBuilder } from '@tests/support/planBuilder';
+import {
+  createPlanBuilder,
+  createRoundSchedule,
+  type PlanBuilder,
+} from '@tests/support/planBuilder';
 
 const LEVEL_TECHNIQUE_NAMES = [
   'Jab',
@@ -87,7 +91,7 @@ test('an excluded technique is never spoken in a session of styles', () => {
     excludedTechniqueIds: fc.subarray([...techniques.keys()], { minLength: 1 }),
     roundSchedule: fc
       .record({ stylePerRound: fc.boolean(), warmUp: fc.boolean() })
-      .map(createSchedule),
+      .map(createRoundSchedule),
   });
 
   const property = fc.property(changesArbitrary, fc.integer(), (changes, seed) => {

@@ -50,7 +50,7 @@ describe.each([
   });
 });
 
-test('a bell that a call cuts does not resume', async () => {
+test('a bell that a call interrupts does not resume', async () => {
   startRunnerHarness(createPlan());
   phone.lock();
   await phone.advanceTime(10_500);

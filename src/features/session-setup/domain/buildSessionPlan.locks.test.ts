@@ -1,8 +1,7 @@
-import { saveCustomStyle } from '@/features/catalog';
+import { createStyleEntry, insertStyle } from '@tests/support/customRecords';
 import {
-  createCustomStyle,
   createPlanBuilder,
-  createSchedule,
+  createRoundSchedule,
   type PlanBuilder,
 } from '@tests/support/planBuilder';
 
@@ -12,8 +11,8 @@ let builder: PlanBuilder;
 
 beforeAll(async () => {
   builder = await createPlanBuilder((database) => {
-    saveCustomStyle(database, createCustomStyle([{ refType: 'technique', refId: 'overhand' }]));
-    saveCustomStyle(database, createCustomStyle([], 'empty'));
+    insertStyle(database, { id: 'custom', entries: [createStyleEntry('technique', 'overhand')] });
+    insertStyle(database, { id: 'empty', name: 'Style empty', entries: [] });
   });
 });
 
@@ -41,9 +40,9 @@ describe('a free user', () => {
   test.each([
     ['between callouts', { betweenCallouts: true }],
     ['calisthenics', { calisthenics: true }],
-    ['round schedule', { roundSchedule: createSchedule({ stylePerRound: true }) }],
-    ['round schedule', { roundSchedule: createSchedule({ warmUp: true }) }],
-    ['round schedule', { roundSchedule: createSchedule({ difficultyCurve: 'pyramid' }) }],
+    ['round schedule', { roundSchedule: createRoundSchedule({ stylePerRound: true }) }],
+    ['round schedule', { roundSchedule: createRoundSchedule({ warmUp: true }) }],
+    ['round schedule', { roundSchedule: createRoundSchedule({ difficultyCurve: 'pyramid' }) }],
   ])('gets a plan without %s', (optionName, changes) => {
     const { plan, notice } = builder.buildSession(changes, FREE_USER);
 

@@ -1,10 +1,9 @@
-import { saveCustomGroup, saveCustomStyle } from '@/features/catalog';
+import { saveCustomGroup } from '@/features/catalog';
 import { sumBy } from '@/shared/utils/collections';
+import { CREATED_AT, createStyleEntry, insertStyle } from '@tests/support/customRecords';
 import {
-  CREATED_AT,
-  createCustomStyle,
   createPlanBuilder,
-  createSchedule,
+  createRoundSchedule,
   listCallouts,
   listPoolPhrases,
   type PlanBuilder,
@@ -23,10 +22,11 @@ beforeAll(async () => {
       techniqueNames: { jab: 'Poke', cross: 'Straight', check: 'Shield' },
       createdAt: CREATED_AT,
     });
-    saveCustomStyle(
-      database,
-      createCustomStyle([{ refType: 'combination', refId: 'one_two', groupId: 'gym', weight: 1 }]),
-    );
+    insertStyle(database, {
+      id: 'custom',
+      name: 'Style custom',
+      entries: [createStyleEntry('combination', 'one_two', { groupId: 'gym', weight: 1 })],
+    });
   });
 });
 
@@ -147,7 +147,7 @@ describe('names', () => {
   });
 
   test.each([[['beginner', 'custom']], [['custom', 'beginner']]])(
-    'where %j share an entry, the one with a group wins',
+    'where %j share an entry, the one with a group takes precedence',
     (styleIds) => {
       expect(findCallouts(builder.buildSession({ styleIds }), 'jab cross')).toMatchObject([
         { stepNames: ['Poke', 'Straight'], weight: 3 },
@@ -209,7 +209,7 @@ describe('the round schedule', () => {
   test("a style per round calls and announces that round's style alone", () => {
     const planned = builder.buildSession({
       styleIds: ['beginner', 'custom'],
-      roundSchedule: createSchedule({ stylePerRound: true }),
+      roundSchedule: createRoundSchedule({ stylePerRound: true }),
     });
 
     expect(listPoolPhrases(planned, 1)).toEqual(['Poke, Straight']);
@@ -217,13 +217,13 @@ describe('the round schedule', () => {
   });
 
   test('only the warm-up round has no combinations', () => {
-    const { plan } = builder.buildSession({ roundSchedule: createSchedule({ warmUp: true }) });
+    const { plan } = builder.buildSession({ roundSchedule: createRoundSchedule({ warmUp: true }) });
 
     expect(plan.rounds.map(({ combinationPool }) => combinationPool.length)).toEqual([0, 8, 8]);
   });
 
   test('the warm-up of a style with no single technique calls the steps of its combinations', () => {
-    const roundSchedule = createSchedule({ warmUp: true });
+    const roundSchedule = createRoundSchedule({ warmUp: true });
 
     expect(listPoolPhrases(builder.buildSession({ styleIds: ['custom'], roundSchedule }))).toEqual([
       'Poke',
@@ -232,7 +232,7 @@ describe('the round schedule', () => {
   });
 
   test("a curve sets each round's gap, share and title", () => {
-    const roundSchedule = createSchedule({ difficultyCurve: 'building' });
+    const roundSchedule = createRoundSchedule({ difficultyCurve: 'building' });
 
     expect(builder.buildSession({ difficulty: 5, roundSchedule }).plan.rounds).toMatchObject([
       { gapMs: 4000, combinationShare: 0.1, title: 'Beginner, difficulty 1' },

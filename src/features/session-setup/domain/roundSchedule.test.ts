@@ -1,4 +1,4 @@
-import { createSchedule } from '@tests/support/planBuilder';
+import { createRoundSchedule } from '@tests/support/planBuilder';
 
 import { scheduleRounds } from './roundSchedule';
 import { DEFAULT_SESSION_CONFIG, type RoundSchedule } from './sessionConfig';
@@ -9,7 +9,7 @@ function scheduleTwoStyles(rounds: number, changes: Partial<RoundSchedule>) {
     rounds,
     difficulty: 5,
     styleIds: ['a', 'b'],
-    roundSchedule: createSchedule(changes),
+    roundSchedule: createRoundSchedule(changes),
   });
 }
 

@@ -1,4 +1,4 @@
-import { createPlanBuilder, createSchedule } from '@tests/support/planBuilder';
+import { createPlanBuilder, createRoundSchedule } from '@tests/support/planBuilder';
 
 import { DEFAULT_SESSION_CONFIG, type SessionConfig } from './sessionConfig';
 import { describeSilentRounds, findSilentRounds } from './silentRounds';
@@ -25,7 +25,7 @@ test('the warning names the rounds whose style has no entry left', async () => {
   const message = await describeConfig({
     styleIds: ['low_kick', 'boxing'],
     excludedTechniqueIds: LOW_KICK_EXCLUSIONS,
-    roundSchedule: createSchedule({ stylePerRound: true }),
+    roundSchedule: createRoundSchedule({ stylePerRound: true }),
   });
 
   expect(message).toBe('Nothing is left to call in rounds 1 and 3.');

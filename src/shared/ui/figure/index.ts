@@ -1,3 +1,2 @@
 export { AnimatedFigure } from './AnimatedFigure';
 export { Figure } from './Figure';
-export { hasPoses } from './motions';
