@@ -116,7 +116,7 @@ export class PreviewApp {
     const { width, height } = this.page.viewportSize()!;
     const hasNotch = Math.min(width, height) >= 360;
     const portraitInsets = hasNotch ? { top: 59, bottom: 34 } : { top: 20 };
-    const landscapeInsets = hasNotch ? { left: 59, right: 59, bottom: 21 } : {};
+    const landscapeInsets = hasNotch ? { left: 59, right: 59, bottom: 21 } : { top: 24 };
     this.devTools ??= await this.page.context().newCDPSession(this.page);
     await this.devTools.send('Emulation.setSafeAreaInsetsOverride', {
       insets: width > height ? landscapeInsets : portraitInsets,

@@ -1,4 +1,10 @@
-import { Stack, usePathname, type UnknownOutputParams } from 'expo-router';
+import {
+  DefaultTheme,
+  Stack,
+  ThemeProvider,
+  usePathname,
+  type UnknownOutputParams,
+} from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -20,18 +26,25 @@ export function RootLayout(): ReactElement {
   return (
     // expo-router's provider reports zero insets in a browser, so screenshots would hide a clash.
     <SafeAreaProvider>
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.canvas } }}
+      <ThemeProvider
+        value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.canvas } }}
       >
-        <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="live" dangerouslySingular options={{ animation: 'fade' }} />
-        <Stack.Screen name="summary/[sessionId]" options={{ animation: 'fade' }} />
-        {/* A link to another record opens a second editor, and the first keeps its typed text. */}
-        <Stack.Screen name="styles/edit" dangerouslySingular={getEditorId} />
-        <Stack.Screen name="combinations/edit" dangerouslySingular={getEditorId} />
-        <Stack.Screen name="presets/edit" dangerouslySingular={getEditorId} />
-        <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
-      </Stack>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+          {/* From iOS 26 a drag anywhere is the back gesture, which a sliding glove would start. */}
+          <Stack.Screen
+            name="live"
+            dangerouslySingular
+            options={{ animation: 'fade', fullScreenGestureEnabled: false }}
+          />
+          <Stack.Screen name="summary/[sessionId]" options={{ animation: 'fade' }} />
+          {/* A link to another record opens a second editor, and the first keeps its typed text. */}
+          <Stack.Screen name="styles/edit" dangerouslySingular={getEditorId} />
+          <Stack.Screen name="combinations/edit" dangerouslySingular={getEditorId} />
+          <Stack.Screen name="presets/edit" dangerouslySingular={getEditorId} />
+          <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+        </Stack>
+      </ThemeProvider>
     </SafeAreaProvider>
   );
 }

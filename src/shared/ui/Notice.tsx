@@ -8,6 +8,7 @@ import { cornerRadii, createThemedStyles, spacing } from '@/theme';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { useAnnouncement } from './useAnnouncement';
 
 type NoticeProps = {
   message: string;
@@ -24,15 +25,11 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const styles = useStyles();
+  useAnnouncement(isError ? message : undefined);
   return (
     <View style={[styles.notice, isError && styles.errorNotice]}>
       <AppIcon icon={icon} size={20} color={isError ? 'primaryText' : 'text'} />
-      <AppText
-        variant="detail"
-        role={isError ? 'alert' : undefined}
-        aria-live="polite"
-        style={styles.message}
-      >
+      <AppText variant="detail" role={isError ? 'alert' : undefined} style={styles.message}>
         {message}
       </AppText>
       {action && <Button variant="text" label={action.label} onPress={action.onPress} />}

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { COMPACT_FONT_SCALE, cornerRadii, createThemedStyles } from '@/theme';
+import { cornerRadii, createThemedStyles } from '@/theme';
 
 import { AppText } from './AppText';
 
 export function NumberBadge({ value }: { value: number }): ReactElement {
   return (
     <View style={useStyles().badge}>
-      <AppText variant="label" color="primaryText" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      <AppText variant="label" color="primaryText" allowFontScaling={false}>
         {value}
       </AppText>
     </View>

@@ -20,6 +20,9 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactElement
         aria-label="Search"
         placeholder="Search by name or number"
         placeholderTextColor={colors.textSecondary}
+        selectionColor={colors.primaryMuted}
+        cursorColor={colors.primaryText}
+        selectionHandleColor={colors.primaryText}
         value={query}
         onChangeText={onChange}
         autoCapitalize="none"

@@ -1,10 +1,10 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 
 import { playSelectionHaptic } from '@/infrastructure/haptics';
-import { COMPACT_FONT_SCALE, cornerRadii, createThemedStyles } from '@/theme';
+import { COMPACT_FONT_SCALE, cornerRadii, createThemedStyles, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -32,6 +32,7 @@ export function StepperRow({
   onChange,
 }: StepperRowProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const [heldDirection, setHeldDirection] = useState<Direction | null>(null);
 
   function canStep(direction: Direction): boolean {
@@ -39,8 +40,10 @@ export function StepperRow({
   }
 
   function stepValue(direction: Direction): void {
+    const nextValue = Math.min(range.max, Math.max(range.min, value + direction * range.step));
     playSelectionHaptic();
-    onChange(Math.min(range.max, Math.max(range.min, value + direction * range.step)));
+    AccessibilityInfo.announceForAccessibility(formatValue(nextValue));
+    onChange(nextValue);
   }
 
   const repeatStep = useEffectEvent((direction: Direction) => {
@@ -71,29 +74,33 @@ export function StepperRow({
     );
   }
 
+  const controls = (
+    <View style={styles.controls}>
+      {renderButton(-1)}
+      <AppText
+        variant="numeral"
+        isCentered
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.value}
+      >
+        {formatValue(value)}
+      </AppText>
+      {renderButton(1)}
+    </View>
+  );
+
+  if (fontScale <= COMPACT_FONT_SCALE) return <Row title={title} trailing={controls} />;
+  // Large text beside the controls would break inside a word.
   return (
-    <Row
-      title={title}
-      trailing={
-        <View style={styles.controls}>
-          {renderButton(-1)}
-          <AppText
-            variant="numeral"
-            isCentered
-            aria-live="polite"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            style={styles.value}
-          >
-            {formatValue(value)}
-          </AppText>
-          {renderButton(1)}
-        </View>
-      }
-    />
+    <View style={styles.stacked}>
+      <Row title={title} />
+      {controls}
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  stacked: { paddingBottom: spacing.md },
   controls: { flexDirection: 'row', alignItems: 'center' },
   button: { borderRadius: cornerRadii.input, backgroundColor: colors.primaryTint },
   disabledButton: { backgroundColor: colors.controlFill },

@@ -4,6 +4,7 @@ import { TextInput, View } from 'react-native';
 import { cornerRadii, createThemedStyles, fonts, spacing, useThemeColors } from '@/theme';
 
 import { AppText } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 export type TextFieldProps = ComponentPropsWithRef<typeof TextInput> & {
   label: string;
@@ -24,6 +25,7 @@ export function TextField({
   const styles = useStyles();
   const colors = useThemeColors();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(errorMessage && `${label}: ${errorMessage}`);
   return (
     <View style={styles.field}>
       <View style={styles.heading}>
@@ -46,6 +48,9 @@ export function TextField({
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.primaryMuted}
+          cursorColor={colors.primaryText}
+          selectionHandleColor={colors.primaryText}
           maxFontSizeMultiplier={2}
           {...inputProps}
           onFocus={() => setIsFocused(true)}

@@ -1,12 +1,12 @@
-import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Figure, IconButton } from '@/shared/ui';
+import { AppText, Figure, IconButton, useGoBack } from '@/shared/ui';
 import { COMPACT_FONT_SCALE, spacing } from '@/theme';
 
 export function PaywallBanner({ headline }: { headline: string }): ReactElement {
+  const goBack = useGoBack();
   return (
     <View style={styles.banner}>
       <View style={styles.texts}>
@@ -14,7 +14,7 @@ export function PaywallBanner({ headline }: { headline: string }): ReactElement 
           icon={X}
           label="Close"
           color="onPrimary"
-          onPress={() => router.back()}
+          onPress={goBack}
           style={styles.close}
         />
         <AppText variant="overline" color="highlight">

@@ -13,26 +13,20 @@ import {
 import { RESTORE_CODE_LENGTH } from '../domain/restoreInput';
 
 type RestoreCodeInputProps = {
-  isDisabled: boolean;
   onChange: (code: string) => void;
   onFilled: (code: string) => void;
 };
 
-export function RestoreCodeInput({
-  isDisabled,
-  onChange,
-  onFilled,
-}: RestoreCodeInputProps): ReactElement {
+export function RestoreCodeInput({ onChange, onFilled }: RestoreCodeInputProps): ReactElement {
   const styles = useStyles();
   return (
     <OtpInput
       type="numeric"
       numberOfDigits={RESTORE_CODE_LENGTH}
-      disabled={isDisabled}
       focusColor={useThemeColors().primary}
       onTextChange={onChange}
       onFilled={onFilled}
-      textInputProps={{ 'aria-label': 'Six-digit code' }}
+      textInputProps={{ 'aria-label': 'Six-digit code', style: styles.input }}
       textProps={{ maxFontSizeMultiplier: COMPACT_FONT_SCALE }}
       theme={{
         containerStyle: styles.cells,
@@ -44,6 +38,8 @@ export function RestoreCodeInput({
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // TalkBack skips a view whose opacity is 0.
+  input: { opacity: 0.02, color: 'transparent' },
   cells: { gap: spacing.sm },
   cell: {
     flex: 1,

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { BillingError } from '@/infrastructure/billing/billing';
 import { AppText, Button, Notice, PushedScreen, showToast } from '@/shared/ui';
 
-import { describeBillingError } from '../domain/billingText';
+import { describeBillingError, getBillingErrorCode } from '../domain/billingText';
 import { RESTORE_CODE_LENGTH } from '../domain/restoreInput';
 import { useBillingClient } from '../hooks/useBilling';
 import { RestoreCodeInput } from './RestoreCodeInput';
@@ -16,7 +16,7 @@ type RestoreCodeStepProps = { email: string; onChangeEmail: () => void };
 export function RestoreCodeStep({ email, onChangeEmail }: RestoreCodeStepProps): ReactElement {
   const billingClient = useBillingClient();
   const [code, setCode] = useState('');
-  const [resendCount, setResendCount] = useState(0);
+  const [inputKey, setInputKey] = useState(0);
 
   const confirmation = useMutation({
     mutationFn: async (enteredCode: string) => {
@@ -28,12 +28,21 @@ export function RestoreCodeStep({ email, onChangeEmail }: RestoreCodeStepProps):
   const resend = useMutation({ mutationFn: billingClient.requestRestoreCode });
   const error = confirmation.error ?? resend.error;
 
+  function clearCode(): void {
+    setCode('');
+    setInputKey((key) => key + 1);
+  }
+
   function confirmCode(enteredCode: string): void {
     resend.reset();
     confirmation.mutate(enteredCode, {
       onSuccess: () => {
         showToast('Your purchase is restored.');
         router.back();
+      },
+      onError: (failure) => {
+        const isWholeCode = enteredCode.length === RESTORE_CODE_LENGTH;
+        if (isWholeCode && getBillingErrorCode(failure) === 'refused') clearCode();
       },
     });
   }
@@ -42,8 +51,7 @@ export function RestoreCodeStep({ email, onChangeEmail }: RestoreCodeStepProps):
     confirmation.reset();
     resend.mutate(email, {
       onSuccess: () => {
-        setCode('');
-        setResendCount(resendCount + 1);
+        clearCode();
         showToast('A new code is on its way.');
       },
     });
@@ -60,12 +68,7 @@ export function RestoreCodeStep({ email, onChangeEmail }: RestoreCodeStepProps):
         If <AppText variant="title">{email}</AppText> has a purchase, a code is on its way. It works
         for 10 minutes.
       </AppText>
-      <RestoreCodeInput
-        key={resendCount}
-        isDisabled={confirmation.isPending}
-        onChange={setCode}
-        onFilled={confirmCode}
-      />
+      <RestoreCodeInput key={inputKey} onChange={setCode} onFilled={confirmCode} />
       {error && <Notice isError message={describeBillingError(error)} />}
       <View>
         <Button

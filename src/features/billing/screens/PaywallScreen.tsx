@@ -4,7 +4,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import type { BillingPlanId } from '@/infrastructure/billing/billing';
-import { BannerScreen, Button, Notice, showToast } from '@/shared/ui';
+import { BannerScreen, Button, Notice, showToast, useGoBack } from '@/shared/ui';
 
 import { EntitlementCard } from '../components/EntitlementCard';
 import { PaywallBanner } from '../components/PaywallBanner';
@@ -21,10 +21,11 @@ export function PaywallScreen(): ReactElement {
 }
 
 function AlreadyProScreen(): ReactElement {
+  const goBack = useGoBack();
   return (
     <BannerScreen
       banner={<PaywallBanner headline="You already have Pro" />}
-      footer={<Button label="Done" onPress={() => router.back()} />}
+      footer={<Button label="Done" onPress={goBack} />}
     >
       <EntitlementCard />
       <ProBenefits />
@@ -33,6 +34,7 @@ function AlreadyProScreen(): ReactElement {
 }
 
 function OfferScreen(): ReactElement {
+  const goBack = useGoBack();
   const { reason } = useLocalSearchParams<{ reason?: string }>();
   const billingClient = useBillingClient();
   const hasPro = useHasPro();
@@ -56,10 +58,7 @@ function OfferScreen(): ReactElement {
 
   if (getBillingErrorCode(plansQuery.error) === 'unavailable') {
     return (
-      <BannerScreen
-        banner={banner}
-        footer={<Button label="Keep training" onPress={() => router.back()} />}
-      >
+      <BannerScreen banner={banner} footer={<Button label="Keep training" onPress={goBack} />}>
         <Notice message={describeBillingError(plansQuery.error)} />
         <ProBenefits />
       </BannerScreen>

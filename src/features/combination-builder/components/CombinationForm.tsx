@@ -27,6 +27,7 @@ import {
   Notice,
   PushedScreen,
   showToast,
+  useAnnouncement,
 } from '@/shared/ui';
 import { createUniqueNameSchema } from '@/shared/utils/names';
 import { buildPhrase } from '@/shared/utils/speechDuration';
@@ -55,6 +56,7 @@ export function CombinationForm({ combination, isNew }: CombinationFormProps): R
   } = useController({ control, name: 'steps' });
   const leaveScreen = useDiscardGuard(formState.isDirty);
   const phrase = buildPhrase(getStepNames(catalog, steps));
+  useAnnouncement(phrase || undefined);
 
   function addStep(techniqueId: string): void {
     if (steps.length < MAX_STEP_COUNT) setSteps([...steps, { techniqueId }]);
@@ -96,7 +98,7 @@ export function CombinationForm({ combination, isNew }: CombinationFormProps): R
         <>
           {stepsError?.message !== undefined && <Notice isError message={stepsError.message} />}
           {steps.length > 0 && (
-            <AppText variant="label" isCentered numberOfLines={2} aria-live="polite">
+            <AppText variant="label" isCentered numberOfLines={2}>
               {phrase}
             </AppText>
           )}

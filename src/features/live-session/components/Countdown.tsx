@@ -5,11 +5,13 @@ import { formatClock } from '@/shared/utils/format';
 
 import { fitClockFontSize, type Box } from '../domain/textFit';
 
+const LINE_HEIGHT_EM = 1.18;
+
 type CountdownProps = { remainingSec: number; box: Box; color: string };
 
 export function Countdown({ remainingSec, box, color }: CountdownProps): ReactElement {
   const clockText = formatClock(remainingSec);
-  const fontSize = fitClockFontSize(clockText, box);
+  const fontSize = fitClockFontSize(clockText, { ...box, height: box.height / LINE_HEIGHT_EM });
   return (
     <AppText
       variant="display"
@@ -17,7 +19,7 @@ export function Countdown({ remainingSec, box, color }: CountdownProps): ReactEl
       isCentered
       numberOfLines={1}
       allowFontScaling={false}
-      style={{ color, fontSize, lineHeight: Math.round(fontSize * 1.18) }}
+      style={{ color, fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_EM) }}
     >
       {clockText}
     </AppText>

@@ -16,6 +16,9 @@ import { RunningStage } from './RunningStage';
 
 const WARNING_SEC = 10;
 
+/** The padding, the header at its largest font scale, and the controls. */
+const LANDSCAPE_RESERVED_HEIGHT = 202;
+
 type LiveSessionViewProps = {
   liveSession: LiveSession;
   snapshot: SessionSnapshot;
@@ -40,8 +43,11 @@ export function LiveSessionView({
       remainingSec={remainingSec}
       box={
         isLandscape
-          ? { width: (width - insets.left - insets.right) * 0.42, height: height * 0.38 }
-          : { width: width * 0.82, height: height * 0.21 }
+          ? {
+              width: (width - insets.left - insets.right) * 0.42,
+              height: height - insets.top - insets.bottom - LANDSCAPE_RESERVED_HEIGHT,
+            }
+          : { width: width * 0.82, height: height * 0.25 }
       }
       color={isWarning ? colors.highlight : palette.foreground}
     />

@@ -5,7 +5,7 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppIcon, AppText } from '@/shared/ui';
+import { AppIcon, AppText, useAnnouncement } from '@/shared/ui';
 import { COMPACT_FONT_SCALE, spacing } from '@/theme';
 
 import type { PauseReason } from '../domain/sessionSnapshot';
@@ -18,6 +18,7 @@ const EXPLANATIONS: Record<PauseReason, { icon: LucideIcon; text: string }> = {
 
 export function PausedStage({ reason }: { reason: PauseReason }): ReactElement {
   const { icon, text } = EXPLANATIONS[reason];
+  useAnnouncement(`Paused. ${text}`);
   return (
     <View style={styles.stage}>
       <AppIcon icon={icon} size={36} color="onPrimary" />
@@ -25,7 +26,6 @@ export function PausedStage({ reason }: { reason: PauseReason }): ReactElement {
         variant="screenTitle"
         color="onPrimary"
         isCentered
-        aria-live="polite"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.text}
       >

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 
@@ -9,13 +8,14 @@ import {
   useCatalog,
   type TechniqueCategory,
 } from '@/features/catalog';
-import { AppText, Button, Chip, ChipGrid, PushedScreen, Section } from '@/shared/ui';
+import { AppText, Button, Chip, ChipGrid, PushedScreen, Section, useGoBack } from '@/shared/ui';
 import { toggleItem } from '@/shared/utils/collections';
 
 import { SilentRoundsNotice } from '../components/SilentRoundsNotice';
 import { useExclusions, type Exclusions } from '../hooks/useExclusions';
 
 export function ExclusionsScreen(): ReactElement {
+  const goBack = useGoBack();
   const exclusions = useExclusions();
   return (
     <PushedScreen
@@ -28,7 +28,7 @@ export function ExclusionsScreen(): ReactElement {
       footer={
         <>
           <SilentRoundsNotice />
-          <Button label="Done" onPress={() => router.back()} />
+          <Button label="Done" onPress={goBack} />
         </>
       }
     >

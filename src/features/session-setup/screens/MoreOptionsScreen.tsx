@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useCatalog } from '@/features/catalog';
-import { Button, LinkRow, PushedScreen, RowCard, Section } from '@/shared/ui';
+import { Button, LinkRow, PushedScreen, RowCard, Section, useGoBack } from '@/shared/ui';
 
 import { RoundScheduleSection } from '../components/RoundScheduleSection';
 import { SilentRoundsNotice } from '../components/SilentRoundsNotice';
@@ -10,13 +10,11 @@ import { describeExclusions } from '../domain/exclusions';
 import { useSetupDraft } from '../hooks/useSetupDraft';
 
 export function MoreOptionsScreen(): ReactElement {
+  const goBack = useGoBack();
   const { config } = useSetupDraft();
   const exclusions = describeExclusions(config.excludedTechniqueIds, useCatalog());
   return (
-    <PushedScreen
-      title="More options"
-      footer={<Button label="Done" onPress={() => router.back()} />}
-    >
+    <PushedScreen title="More options" footer={<Button label="Done" onPress={goBack} />}>
       <Section title="Techniques">
         <RowCard>
           <LinkRow

@@ -1,15 +1,15 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { useCatalog, type FightingStyle } from '@/features/catalog';
-import { Button, Card, ChoiceRow, LinkRow, PushedScreen } from '@/shared/ui';
+import { Button, Card, ChoiceRow, LinkRow, PushedScreen, useGoBack } from '@/shared/ui';
 import { formatCount } from '@/shared/utils/format';
 import { spacing } from '@/theme';
 
 import { useStyleSelection } from '../hooks/useStyleSelection';
 
 export function StyleSelectionScreen(): ReactElement {
+  const goBack = useGoBack();
   const catalog = useCatalog();
   const getStyleOption = useStyleSelection();
 
@@ -41,11 +41,7 @@ export function StyleSelectionScreen(): ReactElement {
   }
 
   return (
-    <PushedScreen
-      title="Styles"
-      isList
-      footer={<Button label="Done" onPress={() => router.back()} />}
-    >
+    <PushedScreen title="Styles" isList footer={<Button label="Done" onPress={goBack} />}>
       <FlatList
         data={[...catalog.styles.values()]}
         keyExtractor={({ id }) => id}

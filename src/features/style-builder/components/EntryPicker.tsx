@@ -90,11 +90,14 @@ export function EntryPicker({
         ListHeaderComponent={
           <View style={styles.header}>
             <CatalogFilters search={search} onChange={setSearch} />
-            <LinkCard
-              title="Pick from"
-              subtitle={search.group?.name ?? 'Library'}
-              onPress={openSourceSheet}
-            />
+            {/* During a search the results need the room above the keyboard. */}
+            {search.query === '' && (
+              <LinkCard
+                title="Pick from"
+                subtitle={search.group?.name ?? 'Library'}
+                onPress={openSourceSheet}
+              />
+            )}
           </View>
         }
         ListEmptyComponent={<NoSearchResults search={search} onChange={setSearch} />}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,6 +9,7 @@ import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
+import { useGoBack } from './useGoBack';
 
 type PushedScreenProps = ScreenBodyProps & { title: string; headerAction?: ReactNode };
 
@@ -20,11 +20,12 @@ export function PushedScreen({
 }: PushedScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const goBack = useGoBack();
   return (
     <View style={styles.screen}>
       <FocusedStatusBar style="auto" />
       <View style={[styles.header, { paddingTop: insets.top + spacing.xs }]}>
-        <IconButton icon={ChevronLeft} label="Back" onPress={() => router.back()} />
+        <IconButton icon={ChevronLeft} label="Back" onPress={goBack} />
         <AppText
           variant="screenTitle"
           role="heading"

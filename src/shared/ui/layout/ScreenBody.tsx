@@ -35,6 +35,8 @@ export function ScreenBody({
       ) : (
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + CARET_CLEARANCE}
+          // A bounce would open a gap between the banner and the status bar.
+          bounces={!banner}
           keyboardShouldPersistTaps="handled"
           // A hardware keyboard can then scroll content that has no control.
           tabIndex={0}

@@ -14,6 +14,7 @@ import { cornerRadii, createThemedStyles, spacing } from '@/theme';
 
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { useAnnouncement } from '../useAnnouncement';
 import { closeSheet, useSheetStore, type Sheet } from './sheetStore';
 
 const FADE_OUT_MS = 150;
@@ -36,6 +37,7 @@ function OpenSheet({ sheet }: { sheet: Sheet }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  useAnnouncement([sheet.title, sheet.message].filter(Boolean).join(' '));
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;
@@ -50,6 +52,7 @@ function OpenSheet({ sheet }: { sheet: Sheet }): ReactElement {
     <Animated.View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={sheet.title}
       onAccessibilityEscape={closeSheet}
       exiting={FadeOut.duration(FADE_OUT_MS)}

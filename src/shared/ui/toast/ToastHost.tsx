@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,7 @@ import { cornerRadii, createThemedStyles, MIN_TOUCH_SIZE, shadows, spacing } fro
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Touchable } from '../Touchable';
+import { useAnnouncement } from '../useAnnouncement';
 import { hideToast, useToastStore } from './toastStore';
 
 const TOAST_DURATION_MS = 6000;
@@ -18,11 +19,10 @@ export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    if (toast.action) return;
+    if (!toast || toast.action) return;
     const timeoutId = setTimeout(hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [toast]);
