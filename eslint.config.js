@@ -9,7 +9,7 @@ const {
 const { noImportCycleRule } = require('./scripts/lint/noImportCycleRule.ts');
 
 const TYPESCRIPT_FILES = ['**/*.{ts,tsx,mts}'];
-const JEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'benchmarks/**', 'e2e/**'];
 
 const NODE_GLOBALS = ['__dirname', '__filename', 'Buffer'];
 const JEST_GLOBALS = [
@@ -126,7 +126,7 @@ module.exports = defineConfig([
   },
 
   {
-    files: JEST_FILES,
+    files: TEST_FILES,
     languageOptions: declareGlobals(JEST_GLOBALS),
     rules: {
       ...restrictImports(),

@@ -55,7 +55,7 @@ module.exports = {
     createProject({
       displayName: 'ios',
       platform: 'ios',
-      testMatch: ['<rootDir>/{src,dev,scripts}/**/*.test.ts?(x)', ...PLATFORM_TESTS],
+      testMatch: ['<rootDir>/{src,dev,plugins,scripts}/**/*.test.ts?(x)', ...PLATFORM_TESTS],
     }),
     // Only the tests that depend on the platform run a second time.
     createProject({ displayName: 'android', platform: 'android', testMatch: PLATFORM_TESTS }),

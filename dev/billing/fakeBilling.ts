@@ -7,13 +7,13 @@ import {
   type BillingPlanId,
   type Entitlement,
 } from '@/infrastructure/billing/billing';
+import { MS_PER_DAY } from '@/shared/utils/localDate';
 
 import type { Purchase, PurchaseStore } from './purchaseStore';
 
 export const FAKE_BILLING_MODES = ['normal', 'offline', 'slow', 'refusing', 'unavailable'] as const;
 export const TEST_BUYER_EMAIL = 'buyer@example.com';
 
-export const MS_PER_DAY = 86_400_000;
 const TRIAL_DAYS = 7;
 const RESTORE_CODE_LIFETIME_MS = 600_000;
 
@@ -23,7 +23,7 @@ const PLANS: Record<BillingPlanId, BillingPlan> = {
   lifetime: { id: 'lifetime', price: '$59.99', trialDays: 0 },
 };
 
-export type FakeBillingSettings = {
+type FakeBillingSettings = {
   mode: (typeof FAKE_BILLING_MODES)[number];
   slowDelayMs: number;
 };
@@ -37,7 +37,7 @@ export type FakeBilling = Billing & {
   forgetCustomer(): void;
 };
 
-export type FakeBillingOptions = {
+type FakeBillingOptions = {
   purchaseStore: PurchaseStore;
   /** Resolves to the buyer's e-mail, or to null when the buyer cancels. */
   openCheckout(plan: BillingPlan): Promise<string | null>;

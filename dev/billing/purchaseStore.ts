@@ -4,7 +4,7 @@ import type { Entitlement } from '@/infrastructure/billing/billing';
 
 export type Purchase = Pick<Entitlement, 'plan' | 'status' | 'expiresAt'>;
 
-export type RestoreMail = { email: string; code: string };
+type RestoreMail = { email: string; code: string };
 
 /** The billing service's own data. Two fakes that share one behave as two phones. */
 export type PurchaseStore = {

@@ -4,13 +4,9 @@ import { useStore } from 'zustand';
 import { useBillingClient, useHasPro } from '@/features/billing';
 import { BILLING_PLAN_IDS } from '@/infrastructure/billing/billing';
 import { AppText, Chip, ChipGrid, Section, StepperRow, SwitchRow } from '@/shared/ui';
+import { MS_PER_DAY } from '@/shared/utils/localDate';
 
-import {
-  createNewPurchase,
-  FAKE_BILLING_MODES,
-  MS_PER_DAY,
-  type FakeBilling,
-} from '../billing/fakeBilling';
+import { createNewPurchase, FAKE_BILLING_MODES, type FakeBilling } from '../billing/fakeBilling';
 import type { Purchase } from '../billing/purchaseStore';
 
 function createMonthlyPurchase(status: Purchase['status'], remainingDays: number): Purchase {

@@ -9,7 +9,7 @@ import {
 import { DEFAULT_SESSION_CONFIG, savePreset } from '@/features/session-setup';
 import type { AppDatabase } from '@/infrastructure/database/appDatabase';
 
-// Most names have 40 characters, the limit, to show how the screens hold up.
+// Most names have 40 characters, the limit, to test the layouts.
 const LONG_TECHNIQUE_NAMES = {
   jab: 'Stiff range-finding jab from the outside',
   cross: 'Straight down the middle with hip behind',

@@ -2,7 +2,7 @@ import { expect, test } from '../support/previewApp.mts';
 
 test('a swipe and a confirmation delete a session', async ({ app }) => {
   await app.open('/history');
-  await app.useDevPanel('Load a year of history');
+  await app.tapDevControl('Load a year of history');
   const newestSession = app.getControl('Muay Mat + Muay Khao, Thu 14 Jan');
 
   await app.swipeLeft(newestSession);
@@ -14,7 +14,7 @@ test('a swipe and a confirmation delete a session', async ({ app }) => {
 
 test('an exported backup is accepted by the import', async ({ app, page }) => {
   await app.open('/backup');
-  await app.useDevPanel('Load custom records');
+  await app.tapDevControl('Load custom records');
   const download = page.waitForEvent('download');
   await app.tap('Export backup');
 

@@ -33,13 +33,13 @@ test('Path', async ({ app }) => {
   await app.tap('Path', 'tab');
   await app.capture('path-pro-lock');
   await app.enablePro();
-  await app.useDevPanel('Load a year of history');
+  await app.tapDevControl('Load a year of history');
   await app.capture('path');
   await app.tap('Level 6');
   await app.scrollToEnd();
   await app.capture('level-locked');
   await app.tap('Back');
-  await app.useDevPanel('Complete all levels');
+  await app.tapDevControl('Complete all levels');
   await app.open('/path');
   await app.capture('path-finished');
 });

@@ -2,22 +2,22 @@ import { expect, test } from '../support/previewApp.mts';
 
 test('Paywall', async ({ app }) => {
   await app.open('/setup');
-  await app.useDevPanel('unavailable', 'radio');
+  await app.tapDevControl('unavailable', 'radio');
   await app.tap('Muay Mat');
   await app.capture('paywall-unavailable');
   await app.tap('Close');
-  await app.useDevPanel('offline', 'radio');
+  await app.tapDevControl('offline', 'radio');
   await app.tap('Muay Mat');
   await app.tap('Buy');
   await app.capture('paywall-offline');
-  await app.useDevPanel('slow', 'radio');
+  await app.tapDevControl('slow', 'radio');
   await app.tap('Retry');
   await app.tap('Buy');
   await app.capture('paywall-loading');
   await app.tap('Cancel');
   await app.capture('paywall-cancelled');
   await app.tap('Close');
-  await app.useDevPanel('refusing', 'radio');
+  await app.tapDevControl('refusing', 'radio');
   await app.tap('Muay Mat');
   await expect(app.getText('$29.99')).toBeVisible();
   await app.capture('paywall');
@@ -47,9 +47,9 @@ test('Purchases and restore', async ({ app }) => {
   await app.fill('Six-digit code', '012345');
   await app.capture('restore-wrong-code');
   await app.tap('Back');
-  await app.useDevPanel('past due');
+  await app.tapDevControl('past due');
   await app.capture('purchases-past-due');
-  await app.useDevPanel('annual');
+  await app.tapDevControl('annual');
   await app.open('/paywall');
   await app.capture('paywall-already-pro');
   await app.tap('Dev panel');
@@ -63,7 +63,7 @@ test('Technique Manager', async ({ app }) => {
   await app.capture('group-locked');
   await app.enablePro();
   await app.capture('group-built-in');
-  await app.useDevPanel('Load custom records');
+  await app.tapDevControl('Load custom records');
   await app.open('/groups');
   await app.capture('groups');
   await app.tap('Saturday morning fighters class commands');
@@ -80,7 +80,7 @@ test('Style Builder and own combinations', async ({ app }) => {
   await app.open('/styles');
   await app.enablePro();
   await app.capture('styles-empty');
-  await app.useDevPanel('Load custom records');
+  await app.tapDevControl('Load custom records');
   await app.capture('styles');
   await app.tap('New style');
   await app.tap('Save');

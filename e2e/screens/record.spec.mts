@@ -4,7 +4,7 @@ test('History', async ({ app }) => {
   await app.open('/history');
   await app.capture('history-empty');
   await app.enablePro();
-  await app.useDevPanel('Load a year of history');
+  await app.tapDevControl('Load a year of history');
   await app.capture('history');
   await app.swipeLeft(app.getControl('Muay Mat + Muay Khao'));
   await app.capture('history-swipe');

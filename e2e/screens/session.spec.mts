@@ -41,7 +41,7 @@ test('first launch and Session Setup', async ({ app }) => {
 test('Session Setup with Pro', async ({ app }) => {
   await app.open();
   await app.enablePro();
-  await app.useDevPanel('Load custom records');
+  await app.tapDevControl('Load custom records');
   await app.tap('New session');
   await app.tap('Muay Thai', 'radio');
   await app.tap('Muay Khao', 'checkbox');
@@ -78,7 +78,7 @@ test('Live Session and Summary', async ({ app }) => {
   await app.tap('Stop');
   await app.capture('live-end-question');
   await app.tap('Keep training');
-  await app.useDevPanel('Simulate a call');
+  await app.tapDevControl('Simulate a call');
   await app.capture('live-interrupted');
   await app.tap('Resume');
   await app.advanceUntil(app.getText(/^0:0\d$/));
@@ -89,7 +89,7 @@ test('Live Session and Summary', async ({ app }) => {
   await app.failWrites();
   await app.advanceUntil(app.getText("Your session isn't saved yet"));
   await app.capture('live-store-failed');
-  await app.useDevPanel('Allow writes');
+  await app.tapDevControl('Allow writes');
   await app.tap('Retry');
   await app.tap('Effort 4 of 5', 'radio');
   await app.capture('summary');
@@ -101,7 +101,7 @@ test('Live Session and Summary', async ({ app }) => {
 test('Live Session with the longest callout, upright and on its side', async ({ app }) => {
   await app.open();
   await app.enablePro();
-  await app.useDevPanel('Load custom records');
+  await app.tapDevControl('Load custom records');
   await app.tap('New session');
   await app.tap('Tuesday evening bag work before sparring', 'radio');
   await app.tap('Start');
@@ -120,6 +120,6 @@ test('Live Session with the longest callout, upright and on its side', async ({ 
   await expect(app.getText('Session ended')).toBeVisible();
   await app.capture('summary-stopped');
   await app.tap('Save');
-  await app.useDevPanel('expire');
+  await app.tapDevControl('expire');
   await app.capture('home-pro-lapsed');
 });

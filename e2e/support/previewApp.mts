@@ -55,7 +55,7 @@ export class PreviewApp {
     await this.page.getByRole('textbox', { name: label, exact: true }).fill(text);
   }
 
-  async useDevPanel(name: string, role?: Parameters<Page['getByRole']>[0]) {
+  async tapDevControl(name: string, role?: Parameters<Page['getByRole']>[0]) {
     await this.tap('Dev panel');
     await this.tap(name, role);
     const closeButton = this.page
@@ -69,11 +69,11 @@ export class PreviewApp {
   /** Makes every database write fail. SQLite's web worker then logs errors of its own. */
   async failWrites() {
     this.expectedErrorPattern = /^Error code \d+: /;
-    await this.useDevPanel('Fail writes');
+    await this.tapDevControl('Fail writes');
   }
 
   async enablePro() {
-    await this.useDevPanel('Pro', 'switch');
+    await this.tapDevControl('Pro', 'switch');
   }
 
   async advanceSeconds(durationSec: number) {

@@ -7,7 +7,7 @@ import House from 'lucide-react-native/icons/house';
 import Route from 'lucide-react-native/icons/route';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { playSelectionHaptic } from '@/infrastructure/haptics';
 import {
@@ -62,7 +62,8 @@ function TabButton({ name, icon }: { name: string; icon: LucideIcon }): ReactEle
   const color = isSelected ? 'primaryText' : 'textSecondary';
   return (
     <Touchable
-      role="tab"
+      // iOS has no accessibility trait for a tab.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-label={name}
       aria-selected={isSelected}
       onPress={() => {

@@ -295,6 +295,14 @@ describe('Restore', () => {
     expect(screen.getByText('Your purchase is restored.')).toBeOnTheScreen();
   });
 
+  test('a wrong code is cleared for the next attempt', async () => {
+    const { app } = await requestCode();
+
+    await app.typeText('Six-digit code', '000000');
+
+    expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('');
+  });
+
   test('a purchase that has ended says so', async () => {
     const { device, app } = await requestCode({
       plan: 'monthly',

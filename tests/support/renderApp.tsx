@@ -1,7 +1,7 @@
 import { router, type Href } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { Profiler } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { AppProviders } from '@/providers/AppProviders';
 
@@ -22,6 +22,9 @@ export function queryControl(name: string, role: Role = 'button') {
 }
 
 export function getControl(name: string, role: Role = 'button') {
+  // On iOS a tab is a button. The tab bar comes after the screen's own buttons.
+  if (role === 'tab' && Platform.OS === 'ios')
+    return screen.getAllByRole('button', { name }).at(-1);
   return screen.getAllByRole(role, { name: createNamePattern(name) })[0];
 }
 

@@ -7,7 +7,7 @@ export {
   listStyleNames,
   MODE_LABELS,
 } from './domain/configText';
-export { describeExclusions } from './domain/exclusions';
+export { describeExclusions, keepExclusions } from './domain/exclusions';
 export { createDrillConfig, createLevelConfig } from './domain/guidedConfigs';
 export { BUILT_IN_PRESETS, presetSchema } from './domain/presets';
 export { restrictConfig } from './domain/restrictConfig';

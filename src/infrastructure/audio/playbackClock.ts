@@ -10,7 +10,7 @@ const IOS_PAUSED_STATUS_TIMEOUT_MS = 500;
 const MIN_DEVICE_SLEEP_GAP_MS = 250;
 const WATCHDOG_INTERVAL_MS = 100;
 
-export type PlaybackClock = {
+type PlaybackClock = {
   handleStatus(status: AudioStatus): void;
   /** Stops the clock and calls `onUnavailable` or, after the first tick, `onInterruption`. */
   reportFailure(): void;
@@ -25,7 +25,7 @@ export function startPlaybackClock(listeners: SessionAudioListeners): PlaybackCl
   let lastTickWallClockMs = Date.now();
   let pausedStatusMs: number | null = null;
 
-  // Timers do not run on a locked phone, so `handleStatus` makes the same check.
+  // Timers do not run on a locked Android phone, so `handleStatus` makes the same check.
   const watchdog = setInterval(() => {
     if (hasTimedOut(performance.now())) reportFailure();
   }, WATCHDOG_INTERVAL_MS);

@@ -16,7 +16,7 @@ export const entitlementSchema = z.object({
   tier: z.enum(['free', 'pro']),
   plan: z.enum(BILLING_PLAN_IDS).nullable(),
   status: z.enum(['trialing', 'active', 'past_due', 'canceled', 'none']),
-  /** Null for the lifetime plan and the free tier. */
+  /** Null for the lifetime plan, and when there is no plan. */
   expiresAt: z.iso.datetime({ offset: true }).nullable(),
   customerRef: z.string().nullable(),
   /** When the billing service produced this entitlement, by its own clock. */
@@ -24,7 +24,7 @@ export const entitlementSchema = z.object({
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
-export type CheckoutListeners = { onCheckoutOpen: () => void; onCheckoutClose: () => void };
+type CheckoutListeners = { onCheckoutOpen: () => void; onCheckoutClose: () => void };
 
 /** Each method rejects with a `BillingError`. docs/billing.md has the whole contract. */
 export type Billing = {

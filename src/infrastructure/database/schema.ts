@@ -1,6 +1,6 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-// Each feature's repository validates the values that it writes and types its own JSON columns.
+// Values are validated before they are written, and each repository types its own JSON columns.
 // Instants are ISO strings in UTC.
 
 export const techniques = sqliteTable('techniques', {

@@ -5,9 +5,9 @@ import { ScrollView, View } from 'react-native';
 import { playSelectionHaptic } from '@/infrastructure/haptics';
 import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '@/theme';
 
+import { buildAccessibilityLabel } from './accessibilityLabel';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
-import { buildRowLabel } from './Row';
 import { Touchable } from './Touchable';
 
 type ChipProps = {
@@ -37,7 +37,7 @@ export function Chip({
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : isChecked}
-      aria-label={buildRowLabel(accessibilityLabel ?? label, unavailableReason)}
+      aria-label={buildAccessibilityLabel(accessibilityLabel ?? label, unavailableReason)}
       onPress={() => {
         playSelectionHaptic();
         onPress();

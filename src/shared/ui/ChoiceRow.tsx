@@ -5,8 +5,9 @@ import { View } from 'react-native';
 import { playSelectionHaptic } from '@/infrastructure/haptics';
 import { cornerRadii, createThemedStyles } from '@/theme';
 
+import { buildAccessibilityLabel } from './accessibilityLabel';
 import { AppIcon } from './AppIcon';
-import { buildRowLabel, Row, type RowProps } from './Row';
+import { Row, type RowProps } from './Row';
 import { Touchable } from './Touchable';
 
 type ChoiceRowProps = Omit<RowProps, 'leading'> & {
@@ -35,7 +36,7 @@ export function ChoiceRow({
     <Touchable
       role={role}
       aria-checked={isChecked}
-      aria-label={buildRowLabel(rowProps.title, rowProps.subtitle, trailingLabel)}
+      aria-label={buildAccessibilityLabel(rowProps.title, rowProps.subtitle, trailingLabel)}
       onPress={() => {
         playSelectionHaptic();
         onPress();

@@ -2,8 +2,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 
+import { buildAccessibilityLabel } from './accessibilityLabel';
 import { AppIcon } from './AppIcon';
-import { buildRowLabel, Row, type RowProps } from './Row';
+import { Row, type RowProps } from './Row';
 import { Touchable } from './Touchable';
 
 type LinkRowProps = RowProps & {
@@ -25,7 +26,7 @@ export function LinkRow({
   );
   return (
     <Touchable
-      aria-label={buildRowLabel(rowProps.title, rowProps.subtitle, isLocked && 'locked')}
+      aria-label={buildAccessibilityLabel(rowProps.title, rowProps.subtitle, isLocked && 'locked')}
       disabled={isDisabled}
       onPress={onPress}
     >

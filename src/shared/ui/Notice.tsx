@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -13,22 +12,16 @@ import { useAnnouncement } from './useAnnouncement';
 type NoticeProps = {
   message: string;
   isError?: boolean;
-  icon?: LucideIcon;
   action?: { label: string; onPress: () => void };
 };
 
 /** A message inside a screen's content. */
-export function Notice({
-  message,
-  isError = false,
-  icon = Info,
-  action,
-}: NoticeProps): ReactElement {
+export function Notice({ message, isError = false, action }: NoticeProps): ReactElement {
   const styles = useStyles();
   useAnnouncement(isError ? message : undefined);
   return (
     <View style={[styles.notice, isError && styles.errorNotice]}>
-      <AppIcon icon={icon} size={20} color={isError ? 'primaryText' : 'text'} />
+      <AppIcon icon={Info} size={20} color={isError ? 'primaryText' : 'text'} />
       <AppText variant="detail" role={isError ? 'alert' : undefined} style={styles.message}>
         {message}
       </AppText>

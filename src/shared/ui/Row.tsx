@@ -33,11 +33,6 @@ export function Row({ title, titleColor, subtitle, leading, trailing }: RowProps
   );
 }
 
-/** Joins the parts of a row into one accessibility label. */
-export function buildRowLabel(...parts: (string | false | undefined)[]): string {
-  return parts.filter(Boolean).join(', ');
-}
-
 const styles = StyleSheet.create({
   row: {
     minHeight: 58,

@@ -19,7 +19,7 @@ type SwitchRowProps = {
   onChange: (isOn: boolean) => void;
 };
 
-/** The whole row is the switch, so a wrapped hand can hit it. */
+/** The whole row is the switch's touch target. */
 export function SwitchRow({ title, subtitle, isOn, onChange }: SwitchRowProps): ReactElement {
   const styles = useStyles();
   return (

@@ -93,8 +93,6 @@ const useStyles = createThemedStyles((colors) => ({
     fontFamily: fonts.regular,
     fontSize: 17,
     color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multilineInput: { minHeight: 104, maxHeight: 180, textAlignVertical: 'top' },
 }));

@@ -1,3 +1,4 @@
+export { buildAccessibilityLabel } from './accessibilityLabel';
 export { AppIcon } from './AppIcon';
 export { AppText } from './AppText';
 export { Button } from './Button';
@@ -25,7 +26,7 @@ export { Notice } from './Notice';
 export { NumberBadge } from './NumberBadge';
 export { ProgressSegments } from './ProgressSegments';
 export { RewardCard } from './RewardCard';
-export { buildRowLabel, Row } from './Row';
+export { Row } from './Row';
 export { SearchField } from './SearchField';
 export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';

@@ -3,7 +3,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 // A local date is a `YYYY-MM-DD` string. Arithmetic on it uses UTC day numbers, so neither the
 // time zone nor a daylight saving change affects a result.
 
-const MS_PER_DAY = 86_400_000;
+export const MS_PER_DAY = 86_400_000;
 export const DAYS_PER_WEEK = 7;
 
 export function toLocalDate(instant: Date): string {
@@ -20,7 +20,7 @@ export function addDays(localDate: string, dayCount: number): string {
 }
 
 /** 0 for Monday, 6 for Sunday. */
-export function getWeekdayIndex(localDate: string): number {
+function getWeekdayIndex(localDate: string): number {
   return (new Date(localDate).getUTCDay() + 6) % DAYS_PER_WEEK;
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_NAME_LENGTH = 40;
+const MAX_NAME_LENGTH = 40;
 
 /** Counts code points, so an emoji outside the Basic Multilingual Plane counts once. */
 export function countCharacters(text: string): number {
@@ -11,7 +11,7 @@ function normalizeName(name: string): string {
   return name.normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
-/** Two names clash when their keys are equal. */
+/** Two names conflict when their keys are equal. */
 export function getNameKey(name: string): string {
   return normalizeName(name).toLowerCase();
 }

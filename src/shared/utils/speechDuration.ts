@@ -5,8 +5,3 @@ const MS_PER_CHARACTER = 75;
 export function estimateSpeechDurationMs(text: string, rateOffset: number): number {
   return Math.round((UTTERANCE_OVERHEAD_MS + MS_PER_CHARACTER * text.length) / (1 + rateOffset));
 }
-
-/** Joins a callout's step names into one utterance. The commas make the voice separate them. */
-export function buildPhrase(stepNames: readonly string[]): string {
-  return stepNames.join(', ');
-}

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { instantSchema } from '@/shared/utils/recordSchemas';
 
-export type AchievementMetrics = {
+type AchievementMetrics = {
   sessionCount: number;
   roundCount: number;
   calloutCount: number;

@@ -20,7 +20,7 @@ import type { Backup, RecordKind } from '../domain/backupFormat';
 import { selectNewNamedRecords } from '../domain/mergeRecords';
 
 /** The part of a backup that this install does not have. */
-export type ImportPlan = Pick<Backup, RecordKind> & { appliesPreferences: boolean };
+type ImportPlan = Pick<Backup, RecordKind> & { appliesPreferences: boolean };
 
 /** For the same id the local record wins, so only records with a new id are in the plan. */
 export function planImport(database: AppDatabase, backup: Backup): ImportPlan {

@@ -9,7 +9,7 @@ type ProScreenGateProps = { title: string; message: string; children: ReactEleme
 
 /**
  * Shows the editor in `children` to a Pro user, and a locked screen to anyone else. An editor that
- * is open when Pro lapses stays, so nothing typed is lost; its Save then opens the Paywall.
+ * is open when Pro expires stays, so nothing typed is lost; its Save then opens the Paywall.
  */
 export function ProScreenGate({ title, message, children }: ProScreenGateProps): ReactElement {
   const hasPro = useHasPro();

@@ -1,4 +1,4 @@
-export const PAYWALL_HEADLINES = {
+const PAYWALL_HEADLINES = {
   styles: 'Train every style',
   levels: 'Walk the whole path',
   library: 'Learn every technique',

@@ -1,6 +1,7 @@
 import type { Entitlement } from '@/infrastructure/billing/billing';
+import { MS_PER_DAY } from '@/shared/utils/localDate';
 
-const OFFLINE_GRACE_MS = 3 * 86_400_000;
+const OFFLINE_GRACE_MS = 3 * MS_PER_DAY;
 
 /** The one rule for Pro access. `entitlement` is null until one has been cached or received. */
 export function hasProAccess(entitlement: Entitlement | null, nowMs: number): boolean {

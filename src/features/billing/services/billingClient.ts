@@ -14,7 +14,7 @@ import { cachedEntitlement, cachedPlans } from './billingCache';
 import { createCallQueue, type CallTimeout } from './callQueue';
 import { createCallSharing } from './callSharing';
 
-export type BillingState = {
+type BillingState = {
   entitlement: Entitlement | null;
   /** `hasProAccess` at the last reply, refresh or `checkProAccess` call. */
   hasPro: boolean;

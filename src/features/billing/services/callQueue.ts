@@ -5,9 +5,7 @@ const CALL_TIMEOUT_MS = 15_000;
 /** Lets a call exclude the time that the user spends in checkout from its timeout. */
 export type CallTimeout = { suspend: () => void; restart: () => void };
 
-export type CallQueue = <Result>(
-  call: (timeout: CallTimeout) => Promise<Result>,
-) => Promise<Result>;
+type CallQueue = <Result>(call: (timeout: CallTimeout) => Promise<Result>) => Promise<Result>;
 
 /**
  * Runs billing calls one at a time. A call's timeout includes its wait in the queue. After a

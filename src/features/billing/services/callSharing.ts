@@ -1,5 +1,5 @@
 /** Runs `call`, or returns the pending result of the earlier call with the same `key`. */
-export type ShareCall = (key: string, call: () => Promise<void>) => Promise<void>;
+type ShareCall = (key: string, call: () => Promise<void>) => Promise<void>;
 
 /** A double tap arrives before a button renders as busy, so the client merges the two calls. */
 export function createCallSharing(): ShareCall {

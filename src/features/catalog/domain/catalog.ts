@@ -22,7 +22,7 @@ export const CATEGORY_LABELS: Record<TechniqueCategory, { singular: string; plur
 export const STANDARD_GROUP_ID = 'standard_names';
 export const BEGINNER_STYLE_ID = 'beginner';
 
-export type Side = 'lead' | 'rear';
+type Side = 'lead' | 'rear';
 
 export type Instructions = { purpose: string; howTo: string[]; mistakes: string[] };
 

@@ -1,4 +1,6 @@
 import levelsJson from '../content/levels.json';
+import type { Catalog } from './catalog';
+import { getTechnique } from './catalogLookup';
 
 export type LevelDefinition = { level: number; techniqueId: string; introduction: string };
 
@@ -15,4 +17,8 @@ export function getLearnedTechniqueIds(level: number): string[] {
 
 export function isProLevel(level: number): boolean {
   return level > 1;
+}
+
+export function formatLevelName(catalog: Catalog, { level, techniqueId }: LevelDefinition): string {
+  return `Level ${level} · ${getTechnique(catalog, techniqueId).name}`;
 }

@@ -30,7 +30,7 @@ import {
   useAnnouncement,
 } from '@/shared/ui';
 import { createUniqueNameSchema } from '@/shared/utils/names';
-import { buildPhrase } from '@/shared/utils/speechDuration';
+import { buildPhrase } from '@/shared/utils/phrase';
 
 import { StepSequence } from './StepSequence';
 import { TechniquePalette } from './TechniquePalette';

@@ -5,7 +5,14 @@ import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { formatStyleNames } from '@/features/session-setup';
-import { AppIcon, AppText, buildRowLabel, Row, Touchable, TouchableCard } from '@/shared/ui';
+import {
+  AppIcon,
+  AppText,
+  buildAccessibilityLabel,
+  Row,
+  Touchable,
+  TouchableCard,
+} from '@/shared/ui';
 import { formatDate } from '@/shared/utils/dateFormat';
 import { formatCount, formatDuration } from '@/shared/utils/format';
 import { COMPACT_FONT_SCALE, cornerRadii, createThemedStyles, spacing } from '@/theme';
@@ -48,7 +55,7 @@ export function SessionListItem({ session, onDelete }: SessionListItemProps): Re
       )}
     >
       <TouchableCard
-        aria-label={buildRowLabel(title, subtitle, duration)}
+        aria-label={buildAccessibilityLabel(title, subtitle, duration)}
         accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
         onAccessibilityAction={onDelete}
         onPress={() =>

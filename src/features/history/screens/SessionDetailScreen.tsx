@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import {
   ConfigDetailsCard,
   formatStyleNames,
+  keepExclusions,
   useLastConfig,
   useStartSession,
 } from '@/features/session-setup';
@@ -32,14 +33,6 @@ function SessionDetail({ session }: { session: Session }): ReactElement {
   const startSession = useStartSession();
   const lastConfig = useLastConfig();
 
-  function repeatSession(): void {
-    // An exclusion added since then may protect an injury.
-    const excludedTechniqueIds = [
-      ...new Set([...session.config.excludedTechniqueIds, ...lastConfig.excludedTechniqueIds]),
-    ];
-    void startSession({ ...session.config, excludedTechniqueIds });
-  }
-
   return (
     <PushedScreen
       title={`${formatDate(session.localDate, 'full')}, ${formatDate(session.startedAt, 'time')}`}
@@ -54,7 +47,11 @@ function SessionDetail({ session }: { session: Session }): ReactElement {
         isDirty ? (
           <Button label="Save" onPress={save} />
         ) : (
-          <Button label="Repeat this session" icon={Play} onPress={repeatSession} />
+          <Button
+            label="Repeat this session"
+            icon={Play}
+            onPress={() => void startSession(keepExclusions(session.config, lastConfig))}
+          />
         )
       }
     >

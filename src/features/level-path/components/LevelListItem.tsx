@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useHasPro } from '@/features/billing';
 import { getTechnique, useCatalog } from '@/features/catalog';
-import { AppText, buildRowLabel, Card, Figure, Touchable } from '@/shared/ui';
+import { AppText, buildAccessibilityLabel, Card, Figure, Touchable } from '@/shared/ui';
 import { createThemedStyles, spacing } from '@/theme';
 
 import { getLevelLock, type LevelProgress } from '../domain/levelProgress';
@@ -25,7 +25,7 @@ export function LevelListItem({ progress, isNext }: LevelListItemProps): ReactEl
       <LevelMarker progress={progress} isLocked={isLocked} />
       <Card style={[styles.card, isNext && styles.nextCard]}>
         <Touchable
-          aria-label={buildRowLabel(
+          aria-label={buildAccessibilityLabel(
             `Level ${progress.level}`,
             isNext && 'up next',
             technique.name,

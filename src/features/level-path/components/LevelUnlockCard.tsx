@@ -2,7 +2,7 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactElement } from 'react';
 
 import { useHasPro } from '@/features/billing';
-import { getTechnique, useCatalog } from '@/features/catalog';
+import { formatLevelName, useCatalog } from '@/features/catalog';
 import type { Session } from '@/features/history';
 import { IconTile, RewardCard } from '@/shared/ui';
 
@@ -19,8 +19,7 @@ export function LevelUnlockCard({ session }: { session: Session }): ReactElement
   if (!completedLevel) return null;
 
   const nextLevel = levels.find(({ level }) => level === completedLevel.level + 1);
-  const nextLevelName =
-    nextLevel && `Level ${nextLevel.level} · ${getTechnique(catalog, nextLevel.techniqueId).name}`;
+  const nextLevelName = nextLevel && formatLevelName(catalog, nextLevel);
   return (
     <RewardCard
       badge={<IconTile icon={LockOpen} size={48} isRound />}

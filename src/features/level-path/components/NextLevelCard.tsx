@@ -6,11 +6,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useHasPro } from '@/features/billing';
-import { getTechnique, useCatalog } from '@/features/catalog';
+import { formatLevelName, useCatalog } from '@/features/catalog';
 import {
   AppIcon,
   AppText,
-  buildRowLabel,
+  buildAccessibilityLabel,
   IconTile,
   ProgressSegments,
   TouchableCard,
@@ -27,13 +27,11 @@ export function NextLevelCard(): ReactElement {
   const nextLevel = findNextLevel(levels);
   const completedCount = listCompletions(levels).length;
   const isLocked = nextLevel !== undefined && getLevelLock(nextLevel, hasPro) !== null;
-  const title = nextLevel
-    ? `Level ${nextLevel.level} · ${getTechnique(catalog, nextLevel.techniqueId).name}`
-    : 'Path complete';
+  const title = nextLevel ? formatLevelName(catalog, nextLevel) : 'Path complete';
 
   return (
     <TouchableCard
-      aria-label={buildRowLabel(
+      aria-label={buildAccessibilityLabel(
         title,
         `${completedCount} of ${levels.length} levels done`,
         isLocked && 'locked',

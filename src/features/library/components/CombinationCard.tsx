@@ -10,8 +10,8 @@ import {
   useOpenEntry,
   type Combination,
 } from '@/features/catalog';
-import { AppIcon, AppText, buildRowLabel, Figure, TouchableCard } from '@/shared/ui';
-import { buildPhrase } from '@/shared/utils/speechDuration';
+import { AppIcon, AppText, buildAccessibilityLabel, Figure, TouchableCard } from '@/shared/ui';
+import { buildPhrase } from '@/shared/utils/phrase';
 import { spacing } from '@/theme';
 
 export function CombinationCard({ combination }: { combination: Combination }): ReactElement {
@@ -24,7 +24,7 @@ export function CombinationCard({ combination }: { combination: Combination }): 
 
   return (
     <TouchableCard
-      aria-label={buildRowLabel(combination.name, phrase, code, isLocked && 'locked')}
+      aria-label={buildAccessibilityLabel(combination.name, phrase, code, isLocked && 'locked')}
       onPress={() => openEntry({ refType: 'combination', refId: combination.id })}
       style={styles.card}
     >

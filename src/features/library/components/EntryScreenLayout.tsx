@@ -14,7 +14,7 @@ import {
 import { useVoicePreview } from '@/features/preferences';
 import { createDrillConfig, useLastConfig, useStartSession } from '@/features/session-setup';
 import { Button, IconButton, PushedScreen } from '@/shared/ui';
-import { buildPhrase } from '@/shared/utils/speechDuration';
+import { buildPhrase } from '@/shared/utils/phrase';
 
 type EntryScreenLayoutProps = {
   entry: Technique | Combination;

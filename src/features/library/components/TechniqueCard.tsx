@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useHasPro } from '@/features/billing';
 import { useOpenEntry, type Technique } from '@/features/catalog';
-import { AppIcon, AppText, buildRowLabel, Figure, TouchableCard } from '@/shared/ui';
+import { AppIcon, AppText, buildAccessibilityLabel, Figure, TouchableCard } from '@/shared/ui';
 import { spacing } from '@/theme';
 
 export function TechniqueCard({
@@ -18,7 +18,7 @@ export function TechniqueCard({
   const isLocked = !useHasPro() && technique.isPro;
   return (
     <TouchableCard
-      aria-label={buildRowLabel(technique.name, isLocked ? 'locked' : technique.code)}
+      aria-label={buildAccessibilityLabel(technique.name, isLocked ? 'locked' : technique.code)}
       onPress={() => openEntry({ refType: 'technique', refId: technique.id })}
       style={[styles.card, { width }]}
     >

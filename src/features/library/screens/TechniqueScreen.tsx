@@ -17,7 +17,8 @@ import {
 import { spacing } from '@/theme';
 
 import { EntryScreenLayout } from '../components/EntryScreenLayout';
-import { InstructionSections, MarkedList } from '../components/InstructionSections';
+import { InstructionSections } from '../components/InstructionSections';
+import { MarkedList } from '../components/MarkedList';
 
 const STRIKE_CATEGORIES = ['punch', 'kick', 'knee', 'elbow'];
 

@@ -3,9 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/shared/ui';
 import { formatClock } from '@/shared/utils/format';
 
-import { fitClockFontSize, type Box } from '../domain/textFit';
-
-const LINE_HEIGHT_EM = 1.18;
+import { fitClockFontSize, LINE_HEIGHT_EM, type Box } from '../domain/textFit';
 
 type CountdownProps = { remainingSec: number; box: Box; color: string };
 

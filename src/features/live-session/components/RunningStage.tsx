@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { PlannedSession } from '@/features/session-setup';
 import { AppText } from '@/shared/ui';
-import { buildPhrase } from '@/shared/utils/speechDuration';
+import { buildPhrase } from '@/shared/utils/phrase';
 import { COMPACT_FONT_SCALE, cornerRadii, spacing, type PhaseColors } from '@/theme';
 
 import type { SessionSnapshot } from '../domain/sessionSnapshot';

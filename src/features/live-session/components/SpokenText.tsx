@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/shared/ui';
 
-import { CALLOUT_LINE_HEIGHT_EM, fitCalloutFontSize, type Box } from '../domain/textFit';
+import { LINE_HEIGHT_EM, fitCalloutFontSize, type Box } from '../domain/textFit';
 
 /** Shows one step per line, as large as the space allows. */
 export function SpokenText({
@@ -29,7 +29,7 @@ export function SpokenText({
           numberOfLines={1}
           adjustsFontSizeToFit
           allowFontScaling={false}
-          style={{ color, fontSize, lineHeight: Math.floor(fontSize * CALLOUT_LINE_HEIGHT_EM) }}
+          style={{ color, fontSize, lineHeight: Math.floor(fontSize * LINE_HEIGHT_EM) }}
         >
           {line}
         </AppText>

@@ -1,10 +1,11 @@
 import type { PlannedCallout, PlannedRound } from '@/features/session-setup';
+import { sumBy } from '@/shared/utils/collections';
 
 function selectByWeight(
   pool: readonly PlannedCallout[],
   random: () => number,
 ): PlannedCallout | null {
-  const totalWeight = pool.reduce((sum, callout) => sum + callout.weight, 0);
+  const totalWeight = sumBy(pool, ({ weight }) => weight);
   let remainingWeight = random() * totalWeight;
   for (const callout of pool) {
     remainingWeight -= callout.weight;

@@ -1,4 +1,5 @@
-import { buildPhrase } from '@/shared/utils/speechDuration';
+import { sumBy } from '@/shared/utils/collections';
+import { buildPhrase } from '@/shared/utils/phrase';
 
 import type { PauseReason, SessionProgress, SessionSnapshot } from './sessionSnapshot';
 import type { SessionState } from './sessionState';
@@ -52,9 +53,10 @@ export function getProgress(state: SessionState, elapsedMs: number): SessionProg
   const { phase, plan, roundIndex, calloutCount } = state;
   const hasRoundEnded = phase === 'rest' || state.completedAtMs !== null;
   const roundsCompleted = hasRoundEnded ? roundIndex + 1 : roundIndex;
-  const completedSec = plan.rounds
-    .slice(0, roundsCompleted)
-    .reduce((sum, round) => sum + round.durationSec, 0);
+  const completedSec = sumBy(
+    plan.rounds.slice(0, roundsCompleted),
+    ({ durationSec }) => durationSec,
+  );
   const partialMs = phase === 'round' && !hasRoundEnded ? elapsedMs - state.phaseStartMs : 0;
   return { roundsCompleted, workSec: completedSec + Math.floor(partialMs / 1000), calloutCount };
 }

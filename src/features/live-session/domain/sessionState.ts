@@ -18,7 +18,7 @@ export type Utterance = {
   outcome: UtteranceOutcome | null;
 };
 
-export type ScheduledSound = { dueMs: number; sound: SoundName };
+type ScheduledSound = { dueMs: number; sound: SoundName };
 
 export type ScheduledAnnouncement = { dueMs: number; text: string };
 

@@ -3,7 +3,7 @@ const DIGIT_WIDTH_EM = 0.575;
 const COLON_WIDTH_EM = 0.3;
 const AVERAGE_LETTER_WIDTH_EM = 0.56;
 
-export const CALLOUT_LINE_HEIGHT_EM = 1.18;
+export const LINE_HEIGHT_EM = 1.18;
 const MAX_CALLOUT_FONT_SIZE = 56;
 const MIN_CALLOUT_FONT_SIZE = 12;
 
@@ -19,7 +19,7 @@ export function fitClockFontSize(clockText: string, box: Box): number {
 export function fitCalloutFontSize(lines: readonly string[], box: Box): number {
   const longestLength = Math.max(1, ...lines.map((line) => line.length));
   const sizeForWidth = box.width / (longestLength * AVERAGE_LETTER_WIDTH_EM);
-  const sizeForHeight = box.height / (Math.max(1, lines.length) * CALLOUT_LINE_HEIGHT_EM);
+  const sizeForHeight = box.height / (Math.max(1, lines.length) * LINE_HEIGHT_EM);
   return Math.floor(
     Math.max(MIN_CALLOUT_FONT_SIZE, Math.min(MAX_CALLOUT_FONT_SIZE, sizeForWidth, sizeForHeight)),
   );

@@ -1,4 +1,5 @@
-import { buildPhrase, estimateSpeechDurationMs } from '@/shared/utils/speechDuration';
+import { buildPhrase } from '@/shared/utils/phrase';
+import { estimateSpeechDurationMs } from '@/shared/utils/speechDuration';
 
 import { selectCallout, selectFollowUp } from './selectCallout';
 import { getRound, type Cue, type SessionState, type Utterance } from './sessionState';

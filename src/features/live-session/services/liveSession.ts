@@ -14,7 +14,7 @@ import { deleteCheckpoint, saveCheckpoint } from '../repositories/checkpointRepo
 import { startSessionRunner, type SessionRunner } from './sessionRunner';
 import { storeSession } from './storeSession';
 
-export type LiveSessionState = {
+type LiveSessionState = {
   /** Null until `start`. */
   snapshot: SessionSnapshot | null;
   /** Null while the session is in progress. */
@@ -34,7 +34,7 @@ export type LiveSession = Pick<SessionRunner, 'pause' | 'resume' | 'skipRest'> &
   retryStore(): void;
 };
 
-export type LiveSessionOptions = Pick<AppServices, 'audio' | 'speech'> & {
+type LiveSessionOptions = Pick<AppServices, 'audio' | 'speech'> & {
   database: AppDatabase;
   planned: PlannedSession;
   preferences: Preferences;

@@ -9,7 +9,7 @@ import type { SessionState } from '../domain/sessionState';
 
 const CHECKPOINT_INTERVAL_SEC = 5;
 
-export type SessionReporter = {
+type SessionReporter = {
   /** Calls `onSnapshot` if a shown value has changed. */
   reportSnapshot(state: SessionState, elapsedMs: number, pauseReason: PauseReason | null): void;
   /** Calls `onCheckpoint`, except during `ready`. */

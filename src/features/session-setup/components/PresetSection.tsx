@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Chip, ChipScroller, Section } from '@/shared/ui';
 
-import { BUILT_IN_PRESETS, matchesPreset } from '../domain/presets';
+import { applyPreset, BUILT_IN_PRESETS, matchesPreset } from '../domain/presets';
 import { useSetupDraft } from '../hooks/useSetupDraft';
 import { usePresets } from '../queries/setupQueries';
 
@@ -22,7 +22,7 @@ export function PresetSection(): ReactElement {
             role="radio"
             label={preset.name}
             isChecked={matchesPreset(config, preset.config)}
-            onPress={() => updateConfig(preset.config)}
+            onPress={() => updateConfig(applyPreset(config, preset.config))}
           />
         ))}
       </ChipScroller>

@@ -22,7 +22,7 @@ import {
 import type { SessionConfig } from './sessionConfig';
 import type { SessionPlan } from './sessionPlan';
 
-export type PlanContext = {
+type PlanContext = {
   catalog: Catalog;
   preferences: Preferences;
   hasPro: boolean;

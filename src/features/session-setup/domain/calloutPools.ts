@@ -10,7 +10,7 @@ import { memoize } from './memoize';
 import { isCombination, type PoolEntry } from './poolEntries';
 import type { PlannedCallout, PlannedRound } from './sessionPlan';
 
-export type NamingOptions = SideOptions & {
+type NamingOptions = SideOptions & {
   catalog: Catalog;
   hasPro: boolean;
   /** The group for entries that have none. */

@@ -1,4 +1,4 @@
-import { findEntry, findLevel, getTechnique, type Catalog } from '@/features/catalog';
+import { findEntry, findLevel, formatLevelName, type Catalog } from '@/features/catalog';
 import { formatClock } from '@/shared/utils/format';
 
 import type { RoundSchedule, SessionConfig } from './sessionConfig';
@@ -42,7 +42,7 @@ export function formatRest(restSec: number): string {
 /** The names that a session stores. A level or a drill has one; a timer-only session has none. */
 export function listStyleNames(config: SessionConfig, catalog: Catalog): string[] {
   const level = config.levelId === null ? undefined : findLevel(config.levelId);
-  if (level) return [`Level ${level.level} · ${getTechnique(catalog, level.techniqueId).name}`];
+  if (level) return [formatLevelName(catalog, level)];
 
   const drilledEntry = config.drillEntry && findEntry(catalog, config.drillEntry);
   if (drilledEntry) return [`Drill · ${drilledEntry.name}`];

@@ -5,6 +5,8 @@ import {
   type Catalog,
 } from '@/features/catalog';
 
+import type { SessionConfig } from './sessionConfig';
+
 /** Names the excluded techniques, with a wholly excluded category as one word. Null for none. */
 export function describeExclusions(
   excludedIds: readonly string[],
@@ -18,4 +20,13 @@ export function describeExclusions(
       : excluded.map(({ name }) => name);
   });
   return names.length === 0 ? null : names.join(', ');
+}
+
+/** `config` with the exclusions of `currentConfig` added, since one of them may protect an injury. */
+export function keepExclusions(config: SessionConfig, currentConfig: SessionConfig): SessionConfig {
+  const excludedIds = new Set([
+    ...currentConfig.excludedTechniqueIds,
+    ...config.excludedTechniqueIds,
+  ]);
+  return { ...config, excludedTechniqueIds: [...excludedIds] };
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { nameSchema } from '@/shared/utils/names';
 import { idSchema, instantSchema } from '@/shared/utils/recordSchemas';
 
+import { keepExclusions } from './exclusions';
 import { sessionConfigSchema, type SessionConfig } from './sessionConfig';
 
 /** A user's whole setup. */
@@ -14,7 +15,7 @@ export const presetSchema = z.object({
 });
 export type Preset = z.infer<typeof presetSchema>;
 
-export type PresetTiming = Pick<SessionConfig, 'rounds' | 'roundSec' | 'restSec'>;
+type PresetTiming = Pick<SessionConfig, 'rounds' | 'roundSec' | 'restSec'>;
 
 /** A built-in preset sets the timing and leaves the other fields alone. */
 export const BUILT_IN_PRESETS: readonly { id: string; name: string; config: PresetTiming }[] = [
@@ -24,9 +25,16 @@ export const BUILT_IN_PRESETS: readonly { id: string; name: string; config: Pres
   { id: 'quick', name: 'Quick', config: { rounds: 3, roundSec: 60, restSec: 30 } },
 ];
 
+export function applyPreset(
+  config: SessionConfig,
+  presetConfig: Partial<SessionConfig>,
+): SessionConfig {
+  return keepExclusions({ ...config, ...presetConfig }, config);
+}
+
 export function matchesPreset(
   config: SessionConfig,
   presetConfig: Partial<SessionConfig>,
 ): boolean {
-  return JSON.stringify({ ...config, ...presetConfig }) === JSON.stringify(config);
+  return JSON.stringify(applyPreset(config, presetConfig)) === JSON.stringify(config);
 }

@@ -35,21 +35,21 @@ const LEVEL_COMBINATION_SHARE = 0.4;
 const THREE_STEP_MIN_DIFFICULTY = 3;
 
 export function defineStyleRounds(config: SessionConfig, catalog: Catalog): RoundDefinition[] {
-  const generateOnce = memoize((maxStepCount: number) =>
+  const getGeneratedEntries = memoize((maxStepCount: number) =>
     config.freestyle ? generateFreestyleEntries(catalog, config, maxStepCount) : [],
   );
-  const collectOnce = memoize(
+  const getRoundEntries = memoize(
     ({ styleIds, maxStepCount }: { styleIds: string[]; maxStepCount: number }) =>
       blendGeneratedEntries(
         collectStyleEntries(catalog, config, styleIds),
-        generateOnce(maxStepCount),
+        getGeneratedEntries(maxStepCount),
       ),
     JSON.stringify,
   );
 
   return scheduleRounds(config).map(({ styleIds, difficulty, isWarmUp }) => {
     const maxStepCount = difficulty >= THREE_STEP_MIN_DIFFICULTY ? 3 : 2;
-    const entries = collectOnce({ styleIds, maxStepCount });
+    const entries = getRoundEntries({ styleIds, maxStepCount });
     const styleNames = formatStyleNames(listStyleNames({ ...config, styleIds }, catalog));
     const curveText =
       config.roundSchedule.difficultyCurve === 'steady' ? '' : `, difficulty ${difficulty}`;
@@ -74,7 +74,7 @@ export function defineLevelRounds(
   const hasNewTechnique = (entry: PoolEntry): boolean =>
     entry.steps.some((step) => step.techniqueId === techniqueId);
 
-  const alone = [createPoolEntry([techniqueId])];
+  const singleEntries = [createPoolEntry([techniqueId])];
   const pairs = generateEntries(catalog, learnedIds, 2).filter(hasNewTechnique);
   const mixed = [
     ...learnedIds.map((id) => createPoolEntry([id])),
@@ -84,9 +84,9 @@ export function defineLevelRounds(
   const techniqueName = getStepName(catalog, { techniqueId }, undefined, sideOptions);
   const pace = { difficulty: config.difficulty, combinationShare: LEVEL_COMBINATION_SHARE };
   return [
-    { ...pace, title: `${techniqueName} alone`, entries: alone },
+    { ...pace, title: `${techniqueName} alone`, entries: singleEntries },
     // Exclusions can remove every pair.
-    { ...pace, title: 'In pairs', entries: pairs.length > 0 ? pairs : alone },
+    { ...pace, title: 'In pairs', entries: pairs.length > 0 ? pairs : singleEntries },
     { ...pace, title: 'Everything so far', entries: mixed },
   ];
 }

@@ -9,7 +9,7 @@ import { useLastConfig } from '../queries/setupQueries';
 
 const useDraftStore = create<{ draft: SessionConfig | null }>(() => ({ draft: null }));
 
-export type SetupDraft = RestrictedConfig & {
+type SetupDraft = RestrictedConfig & {
   updateConfig: (changes: Partial<SessionConfig>) => void;
 };
 
@@ -23,4 +23,8 @@ export function useSetupDraft(): SetupDraft {
     notice,
     updateConfig: (changes) => useDraftStore.setState({ draft: { ...config, ...changes } }),
   };
+}
+
+export function discardSetupDraft(): void {
+  useDraftStore.setState({ draft: null });
 }

@@ -9,7 +9,7 @@ import { findRequiredExclusions } from '../domain/guidedConfigs';
 import type { SessionConfig } from '../domain/sessionConfig';
 import { setPendingSessionConfig } from '../store/pendingSessionConfig';
 
-/** Returns the function that opens Live Session. It asks first when an exclusion is in the way. */
+/** Returns the function that opens Live Session. It asks first about required exclusions. */
 export function useStartSession(): (config: SessionConfig) => Promise<void> {
   const catalog = useCatalog();
 

@@ -1,5 +1,5 @@
 import Play from 'lucide-react-native/icons/play';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCatalog } from '@/features/catalog';
@@ -16,7 +16,7 @@ import { TimingCard } from '../components/TimingCard';
 import { MODE_LABELS } from '../domain/configText';
 import { computeTotalSec, TRAINING_MODES } from '../domain/sessionConfig';
 import { findSilentRounds } from '../domain/silentRounds';
-import { useSetupDraft } from '../hooks/useSetupDraft';
+import { discardSetupDraft, useSetupDraft } from '../hooks/useSetupDraft';
 import { useStartSession } from '../hooks/useStartSession';
 import { useSaveLastConfig } from '../queries/setupQueries';
 
@@ -25,6 +25,8 @@ export function SessionSetupScreen(): ReactElement {
   const saveLastConfig = useSaveLastConfig();
   const startSession = useStartSession();
   const isTimerOnly = findSilentRounds(config, useCatalog()).length === config.rounds;
+
+  useEffect(() => discardSetupDraft, []);
 
   function handleStart(): void {
     // A failed write must not keep the user from training.

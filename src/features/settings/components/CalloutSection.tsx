@@ -17,7 +17,7 @@ import {
   type SideTerminology,
 } from '@/features/preferences';
 import { LinkRow, RowCard, Section } from '@/shared/ui';
-import { buildPhrase } from '@/shared/utils/speechDuration';
+import { buildPhrase } from '@/shared/utils/phrase';
 
 import { OptionRow } from './OptionRow';
 

@@ -59,11 +59,13 @@ export function listLanguageOptions(
   installedTags: readonly string[],
   selectedTag: string,
 ): { value: string; title: string }[] {
-  const isEnglish = (tag: string): number => Number(tag.split('-')[0] === DEFAULT_LANGUAGE_TAG);
+  const getEnglishRank = (tag: string): number =>
+    Number(tag.split('-')[0] === DEFAULT_LANGUAGE_TAG);
   return [...new Set([DEFAULT_LANGUAGE_TAG, selectedTag, ...installedTags])]
     .map((value) => ({ value, title: formatLanguage(value) }))
     .sort(
       (first, second) =>
-        isEnglish(second.value) - isEnglish(first.value) || first.title.localeCompare(second.title),
+        getEnglishRank(second.value) - getEnglishRank(first.value) ||
+        first.title.localeCompare(second.title),
     );
 }

@@ -14,8 +14,8 @@ import {
 import { Button, Card, ChoiceRow, LinkCard, openOptionSheet, PushedScreen } from '@/shared/ui';
 import { spacing } from '@/theme';
 
-import { describePick } from '../domain/pickText';
-import { findPick, togglePick } from '../domain/styleDraft';
+import { describeEntry } from '../domain/entryText';
+import { findStyleEntry, toggleStyleEntry } from '../domain/styleDraft';
 
 type EntryPickerProps = {
   entries: readonly StyleEntry[];
@@ -58,17 +58,17 @@ export function EntryPicker({
   }
 
   function renderEntry(entryRef: EntryRef): ReactElement {
-    const { title, libraryName } = describePick(catalog, entryRef, groupId);
-    const pick = findPick(entries, entryRef);
-    const isPickedElsewhere = pick !== undefined && pick.groupId !== groupId;
+    const { title, libraryName } = describeEntry(catalog, entryRef, groupId);
+    const styleEntry = findStyleEntry(entries, entryRef);
+    const hasOtherGroup = styleEntry !== undefined && styleEntry.groupId !== groupId;
     return (
       <Card style={styles.entry}>
         <ChoiceRow
           role="checkbox"
           title={title}
-          subtitle={isPickedElsewhere ? 'Picked with other names. Tap to use these.' : libraryName}
-          isChecked={pick?.groupId === groupId}
-          onPress={() => onChange(togglePick(entries, entryRef, groupId))}
+          subtitle={hasOtherGroup ? 'Picked with other names. Tap to use these.' : libraryName}
+          isChecked={styleEntry?.groupId === groupId}
+          onPress={() => onChange(toggleStyleEntry(entries, entryRef, groupId))}
         />
       </Card>
     );
@@ -90,7 +90,7 @@ export function EntryPicker({
         ListHeaderComponent={
           <View style={styles.header}>
             <CatalogFilters search={search} onChange={setSearch} />
-            {/* During a search the results need the room above the keyboard. */}
+            {/* During a search the results need the space above the keyboard. */}
             {search.query === '' && (
               <LinkCard
                 title="Pick from"

@@ -26,7 +26,7 @@ import {
 
 import { createStyleFormSchema } from '../domain/styleDraft';
 import { EntryPicker } from './EntryPicker';
-import { PickCard } from './PickCard';
+import { StyleEntryCard } from './StyleEntryCard';
 
 type StyleFormProps = { fightingStyle: CustomStyle; isNew: boolean };
 
@@ -109,7 +109,7 @@ export function StyleForm({ fightingStyle, isNew }: StyleFormProps): ReactElemen
       ) : (
         <Section title={`${entries.length} picked`} hint="1 is rare, 5 is often">
           {entries.map((entry) => (
-            <PickCard
+            <StyleEntryCard
               key={getEntryKey(entry)}
               entry={entry}
               onWeightChange={(weight) =>

@@ -18,23 +18,23 @@ export function createStyleFormSchema(catalog: Catalog, styleId: string): typeof
   });
 }
 
-export function findPick(
+export function findStyleEntry(
   entries: readonly StyleEntry[],
   entryRef: EntryRef,
 ): StyleEntry | undefined {
   return entries.find((entry) => getEntryKey(entry) === getEntryKey(entryRef));
 }
 
-/** Adds the pick, removes it, or moves it to `groupId` when it was picked from another source. */
-export function togglePick(
+/** Adds the entry, removes it, or moves it to `groupId` when it has another group. */
+export function toggleStyleEntry(
   entries: readonly StyleEntry[],
   entryRef: EntryRef,
   groupId: string | null,
 ): StyleEntry[] {
-  const pick = findPick(entries, entryRef);
-  if (!pick) return [...entries, { ...entryRef, groupId, weight: DEFAULT_WEIGHT }];
-  if (pick.groupId === groupId) return entries.filter((entry) => entry !== pick);
-  return entries.map((entry) => (entry === pick ? { ...entry, groupId } : entry));
+  const existing = findStyleEntry(entries, entryRef);
+  if (!existing) return [...entries, { ...entryRef, groupId, weight: DEFAULT_WEIGHT }];
+  if (existing.groupId === groupId) return entries.filter((entry) => entry !== existing);
+  return entries.map((entry) => (entry === existing ? { ...entry, groupId } : entry));
 }
 
 /** The Beginner entries and each technique that `group` renames, all with that group's names. */
@@ -44,7 +44,7 @@ export function suggestGroupEntries(catalog: Catalog, group: TechniqueGroup): St
   const renamedTechniques = [...catalog.techniques.keys()]
     .filter((id) => group.techniqueNames[id] !== sourceGroup.techniqueNames[id])
     .map((refId): EntryRef => ({ refType: 'technique', refId }))
-    .filter((entryRef) => !findPick(beginnerEntries, entryRef));
+    .filter((entryRef) => !findStyleEntry(beginnerEntries, entryRef));
   return [...beginnerEntries, ...renamedTechniques].map((entryRef) => ({
     ...entryRef,
     weight: DEFAULT_WEIGHT,

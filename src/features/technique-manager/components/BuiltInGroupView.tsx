@@ -22,14 +22,17 @@ export function BuiltInGroupView({ group }: { group: TechniqueGroup }): ReactEle
         renderTechniques={(techniques) => (
           <RowCard>
             {techniques.map(({ id, name }) => {
-              const groupName = group.techniqueNames[id] ?? name;
+              const spokenName = group.techniqueNames[id] ?? name;
               return (
                 <Row
                   key={id}
-                  title={groupName}
-                  subtitle={groupName === name ? undefined : name}
+                  title={spokenName}
+                  subtitle={spokenName === name ? undefined : name}
                   trailing={
-                    <HearNameButton techniqueName={name} onPress={() => previewPhrase(groupName)} />
+                    <HearNameButton
+                      techniqueName={name}
+                      onPress={() => previewPhrase(spokenName)}
+                    />
                   }
                 />
               );

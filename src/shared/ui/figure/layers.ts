@@ -5,7 +5,7 @@ import { BOX_SIZE } from './geometry/point';
 
 export const VIEW_BOX = `0 0 ${BOX_SIZE} ${BOX_SIZE}`;
 
-export type LayerPaint = {
+type LayerPaint = {
   fill: string;
   stroke?: string;
   strokeWidth?: number;

@@ -8,7 +8,7 @@ import { FocusedStatusBar } from './FocusedStatusBar';
 import { RedHeader } from './RedHeader';
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
 
-/** A pushed screen whose red header scrolls with the content, so small phones keep their room. */
+/** A pushed screen whose red header scrolls with the content, which frees height on a small phone. */
 export function BannerScreen({ banner, ...bodyProps }: ScreenBodyProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();

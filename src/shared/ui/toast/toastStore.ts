@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export type Toast = {
+type Toast = {
   message: string;
   /** A toast with an action stays until it is used or dismissed. */
   action?: { label: string; onPress: () => void };

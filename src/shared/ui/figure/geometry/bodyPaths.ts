@@ -11,9 +11,9 @@ import type { Pose } from './pose';
 import { BONE_LENGTHS, solveSkeleton, type ArmJoints, type LegJoints } from './skeleton';
 
 /** SVG path data of one side's arm or leg: the skin, the glove or shorts, and their stripes. */
-export type LimbPaths = { skin: string; gear: string; trim: string };
+type LimbPaths = { skin: string; gear: string; trim: string };
 
-export type BodyPaths = {
+type BodyPaths = {
   torso: string;
   hair: string;
   shortsSeat: string;

@@ -38,7 +38,7 @@ export type LayerName =
   | 'rearGloveTrim'
   | 'arc';
 
-export type LayerPath = { d: string; opacity: number };
+type LayerPath = { d: string; opacity: number };
 export type FramePaths = Record<LayerName, LayerPath>;
 
 /** Path data that draws nothing. */
@@ -57,7 +57,7 @@ function createLayerPath(d: string | undefined, opacity = 1): LayerPath {
   return d === undefined ? { d: EMPTY_PATH, opacity: 0 } : { d, opacity };
 }
 
-/** The only geometry of a figure: the still, the animation and the contact sheet all call it. */
+/** The only geometry of a figure: the still, the animation and the figure sheet all call it. */
 export function traceFrame(frame: Frame): FramePaths {
   'worklet';
   const { leadArm, leadLeg, rearArm, rearLeg, ...body } = traceBody(frame.pose);

@@ -21,7 +21,7 @@ const SHOULDER_DROP = 5;
 export type ArmJoints = { shoulder: Point; elbow: Point; wrist: Point };
 export type LegJoints = { hip: Point; knee: Point; ankle: Point; toe: Point; footFacing: number };
 
-export type Skeleton = {
+type Skeleton = {
   hip: Point;
   neck: Point;
   head: Point;

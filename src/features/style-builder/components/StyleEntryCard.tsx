@@ -6,17 +6,21 @@ import { useCatalog, WEIGHTS, type StyleEntry } from '@/features/catalog';
 import { Card, IconButton, Row, SegmentedControl } from '@/shared/ui';
 import { spacing } from '@/theme';
 
-import { describePick } from '../domain/pickText';
+import { describeEntry } from '../domain/entryText';
 
-type PickCardProps = {
+type StyleEntryCardProps = {
   entry: StyleEntry;
   onWeightChange: (weight: number) => void;
   onRemove: () => void;
 };
 
-export function PickCard({ entry, onWeightChange, onRemove }: PickCardProps): ReactElement {
+export function StyleEntryCard({
+  entry,
+  onWeightChange,
+  onRemove,
+}: StyleEntryCardProps): ReactElement {
   const catalog = useCatalog();
-  const { title, libraryName } = describePick(catalog, entry, entry.groupId);
+  const { title, libraryName } = describeEntry(catalog, entry, entry.groupId);
   const groupName = entry.groupId === null ? undefined : catalog.groups.get(entry.groupId)?.name;
   return (
     <Card style={styles.card}>

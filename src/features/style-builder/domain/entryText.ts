@@ -5,10 +5,10 @@ import {
   type Catalog,
   type EntryRef,
 } from '@/features/catalog';
-import { buildPhrase } from '@/shared/utils/speechDuration';
+import { buildPhrase } from '@/shared/utils/phrase';
 
 /** What is called for the entry with `groupId`, and its Library name where that differs. */
-export function describePick(
+export function describeEntry(
   catalog: Catalog,
   entryRef: EntryRef,
   groupId: string | null,
