@@ -12,7 +12,8 @@ test('Paywall', async ({ app }) => {
   await app.capture('paywall-offline');
   await app.tapDevControl('slow', 'radio');
   await app.tap('Retry');
-  await app.tap('Buy');
+  // The label gains the trial once the prices arrive.
+  await app.page.getByRole('button', { name: /^Buy/ }).click();
   await app.capture('paywall-loading');
   await app.tap('Cancel');
   await app.capture('paywall-cancelled');
@@ -71,7 +72,7 @@ test('Technique Manager', async ({ app }) => {
   await app.fill('Cross', 'rear hook');
   await app.tap('Save');
   await app.capture('group-name-error');
-  await app.tap('Dismiss');
+  await app.advanceSeconds(7);
   await app.tap('Delete group');
   await app.capture('group-delete-question');
 });

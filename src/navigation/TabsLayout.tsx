@@ -33,6 +33,8 @@ export function TabsLayout(): ReactElement {
         <TabTrigger name="Library" href="/library" />
         <TabTrigger name="History" href="/history" />
       </TabList>
+      {/* Hides the content that would scroll between the bar and the bottom edge. */}
+      <View style={[styles.backing, { height: bottom + cornerRadii.card }]} />
       <View style={[styles.bar, { bottom }]}>
         <View role="tablist" style={styles.tabs}>
           <TabButton name="Home" icon={House} />
@@ -88,6 +90,7 @@ function TabButton({ name, icon }: { name: string; icon: LucideIcon }): ReactEle
 const useStyles = createThemedStyles((colors) => ({
   slot: { flex: 1 },
   hidden: { display: 'none' },
+  backing: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.canvas },
   bar: {
     position: 'absolute',
     left: spacing.page,

@@ -48,7 +48,7 @@ export function ImportPreview({
       }
     >
       <Notice
-        message={`Nothing on this phone is deleted or replaced. ${plan.appliesPreferences ? "The backup's settings will be applied." : 'Your settings stay as they are.'}`}
+        message={`Everything you have saved on this phone is kept. ${plan.appliesPreferences ? "The backup's settings will be applied." : 'Your settings stay as they are.'}`}
       />
       <Section title="In this file" hint={`Exported ${formatDate(backup.exportedAt, 'full')}`}>
         <RowCard>
