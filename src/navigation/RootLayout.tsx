@@ -24,14 +24,14 @@ export function RootLayout(): ReactElement {
 
   // No screen is a native modal, which on iOS would cover the sheet and the toast.
   return (
-    // expo-router's provider reports zero insets in a browser, so screenshots would hide a clash.
+    // expo-router's provider reports zero insets in a browser, so screenshots would omit them.
     <SafeAreaProvider>
       <ThemeProvider
         value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.canvas } }}
       >
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
-          {/* From iOS 26 a drag anywhere is the back gesture, which a sliding glove would start. */}
+          {/* From iOS 26 a drag anywhere is the back gesture, which would cancel a press that slides. */}
           <Stack.Screen
             name="live"
             dangerouslySingular

@@ -49,8 +49,8 @@ export function restrictConfig(
   if (sentences.size === 0) return { config, notice: null };
 
   const hasDroppedStyle = styleIds.length < config.styleIds.length;
-  const hasNothingToCall = collectStyleEntries(catalog, config, styleIds).length === 0;
-  if (hasDroppedStyle && hasNothingToCall && !styleIds.includes(BEGINNER_STYLE_ID)) {
+  const canFallBack = hasDroppedStyle && !styleIds.includes(BEGINNER_STYLE_ID);
+  if (canFallBack && collectStyleEntries(catalog, config, styleIds).length === 0) {
     styleIds.push(BEGINNER_STYLE_ID);
     sentences.add('Using Beginner instead.');
   }

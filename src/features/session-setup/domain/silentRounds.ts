@@ -1,19 +1,19 @@
 import type { Catalog } from '@/features/catalog';
 import { formatList, pluralize } from '@/shared/utils/format';
 
+import { memoize } from './memoize';
 import { collectStyleEntries } from './poolEntries';
 import { scheduleRounds } from './roundSchedule';
 import type { SessionConfig } from './sessionConfig';
 
 /** The numbers, from 1, of the rounds that have nothing to call. */
 export function findSilentRounds(config: SessionConfig, catalog: Catalog): number[] {
-  const hasEntries = (styleIds: string[]): boolean =>
-    collectStyleEntries(catalog, config, styleIds).length > 0;
-  const hasBlendedEntries = hasEntries(config.styleIds);
+  // Blended rounds share one `styleIds` array, so their entries are collected once.
+  const hasEntries = memoize(
+    (styleIds: string[]) => collectStyleEntries(catalog, config, styleIds).length > 0,
+  );
   return scheduleRounds(config).flatMap(({ styleIds }, roundIndex) =>
-    (config.roundSchedule.stylePerRound ? hasEntries(styleIds) : hasBlendedEntries)
-      ? []
-      : [roundIndex + 1],
+    hasEntries(styleIds) ? [] : [roundIndex + 1],
   );
 }
 

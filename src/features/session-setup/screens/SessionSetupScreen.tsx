@@ -10,12 +10,11 @@ import { COMPACT_FONT_SCALE, spacing } from '@/theme';
 import { OptionsSection } from '../components/OptionsSection';
 import { PaceSections } from '../components/PaceSections';
 import { PresetSection } from '../components/PresetSection';
-import { SilentRoundsNotice } from '../components/SilentRoundsNotice';
 import { StyleSection } from '../components/StyleSection';
 import { TimingCard } from '../components/TimingCard';
 import { MODE_LABELS } from '../domain/configText';
 import { computeTotalSec, TRAINING_MODES } from '../domain/sessionConfig';
-import { findSilentRounds } from '../domain/silentRounds';
+import { describeSilentRounds, findSilentRounds } from '../domain/silentRounds';
 import { discardSetupDraft, useSetupDraft } from '../hooks/useSetupDraft';
 import { useStartSession } from '../hooks/useStartSession';
 import { useSaveLastConfig } from '../queries/setupQueries';
@@ -24,7 +23,9 @@ export function SessionSetupScreen(): ReactElement {
   const { config, notice, updateConfig } = useSetupDraft();
   const saveLastConfig = useSaveLastConfig();
   const startSession = useStartSession();
-  const isTimerOnly = findSilentRounds(config, useCatalog()).length === config.rounds;
+  const silentRounds = findSilentRounds(config, useCatalog());
+  const silentRoundsMessage = describeSilentRounds(config, silentRounds);
+  const isTimerOnly = silentRounds.length === config.rounds;
 
   useEffect(() => discardSetupDraft, []);
 
@@ -39,7 +40,7 @@ export function SessionSetupScreen(): ReactElement {
       title="New session"
       footer={
         <>
-          <SilentRoundsNotice />
+          {silentRoundsMessage !== null && <Notice message={silentRoundsMessage} />}
           <View style={styles.footer}>
             <View accessible>
               <AppText
